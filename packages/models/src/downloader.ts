@@ -51,6 +51,17 @@ export type NzbFile = { name: string; bytes: Uint8Array };
 
 export const MAX_NZB_BYTES = 50 * MEBIBYTE;
 
+export type DownloaderOperation =
+	| { type: "pauseAll" | "resumeAll" | "clearWarnings" }
+	| { type: "pauseTimed"; minutes: number }
+	| { type: "limitSpeed"; bytesPerSecond: number | null }
+	| { type: "pauseJob" | "resumeJob" | "moveJobToTop" | "retryJob"; jobId: string }
+	| { type: "deleteJob"; jobId: string; deleteData: boolean }
+	| { type: "setPriority"; jobId: string; priority: JobPriority }
+	| { type: "setCategory"; jobId: string; category: string | null }
+	| { type: "addUrl"; url: string; category: string | null }
+	| { type: "addFile"; file: NzbFile; category: string | null };
+
 /**
  * SABnzbd reports every waiting job as downloading while the queue runs and as queued while it is
  * paused. Only the first runnable job receives data, and a forced job runs during a pause.

@@ -24,6 +24,7 @@ export type ServiceErrorKind =
 	| "starting"
 	| "notFound"
 	| "duplicate"
+	| "conflict"
 	| "staleOptions"
 	| "invalidNzb"
 	| "rejected"

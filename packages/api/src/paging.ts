@@ -1,0 +1,66 @@
+import { deduplicateBy } from "@reelhand/models/collections";
+import { hasErrorKind, ServiceError } from "@reelhand/models/service-error";
+import pLimit from "p-limit";
+import { readRecord } from "./wire";
+
+export const PAGE_SIZE = 100;
+export const HISTORY_PAGE_SIZE = 50;
+export const MAX_PAGE_COUNT = 1000;
+
+const MAX_ATTEMPT_COUNT = 3;
+const PAGE_CONCURRENCY = 6;
+
+export type ListPage = {
+	/** The page number that the server echoed, counted from 1. */
+	pageNumber: number;
+	totalCount: number;
+	rows: unknown[];
+};
+
+export type PagedSource = { fetchPage: (pageNumber: number) => Promise<ListPage>; idField: string };
+
+const fetchLaterPages = async (source: PagedSource, pageCount: number): Promise<ListPage[]> => {
+	const limitConcurrency = pLimit(PAGE_CONCURRENCY);
+	try {
+		return await Promise.all(
+			Array.from({ length: pageCount - 1 }, (_, index) =>
+				limitConcurrency(() => source.fetchPage(index + 2)),
+			),
+		);
+	} catch (error) {
+		limitConcurrency.clearQueue();
+		throw hasErrorKind(error, "cancelled") ? error : new ServiceError("partialLoad");
+	}
+};
+
+/** Returns the rows, or undefined if the list changed between pages. */
+const fetchConsistentRows = async (source: PagedSource): Promise<unknown[] | undefined> => {
+	const firstPage = await source.fetchPage(1);
+	const { totalCount } = firstPage;
+	const pageCount = Math.ceil(totalCount / PAGE_SIZE);
+	if (pageCount > MAX_PAGE_COUNT) {
+		throw new ServiceError("responseTooLarge");
+	}
+	const pages = [firstPage, ...(await fetchLaterPages(source, pageCount))];
+	// A row without an id still counts towards the total, so it gets a unique key.
+	const rows = deduplicateBy(
+		pages.flatMap((page) => page.rows),
+		(row) => readRecord(row)[source.idField] ?? Symbol(),
+	);
+	// A manager answers a page number past the end with an earlier page.
+	const arePagesAsRequested = pages.every(
+		(page, index) => page.pageNumber === index + 1 && page.totalCount === totalCount,
+	);
+	return arePagesAsRequested && rows.length >= totalCount ? rows : undefined;
+};
+
+/** Returns every row exactly once, or rejects. It never returns part of the list. */
+export const fetchAllRows = async (source: PagedSource): Promise<unknown[]> => {
+	for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
+		const rows = await fetchConsistentRows(source);
+		if (rows) {
+			return rows;
+		}
+	}
+	throw new ServiceError("partialLoad");
+};
