@@ -43,3 +43,8 @@ export const compareStrings = (first: string, second: string): number => {
 	}
 	return first < second ? -1 : 1;
 };
+
+export const concatenateRowLists = <Item>(lists: RowList<Item>[]): RowList<Item> => ({
+	items: lists.flatMap((list) => list.items),
+	skippedCount: sumBy(lists, (list) => list.skippedCount),
+});

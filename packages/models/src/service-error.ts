@@ -1,6 +1,10 @@
 import type { ServiceStatus } from "./service";
 
 export type ServiceErrorKind =
+	/** The write was not sent because the app is on the free tier. */
+	| "locked"
+	/** The device has no network link. */
+	| "noNetwork"
 	| "unreachable"
 	/** A status call or poll exceeded its timeout. */
 	| "timeout"

@@ -1,5 +1,6 @@
 import type { RowList } from "@reelhand/models/collections";
 import { compareEpisodeNumbers, type Episode } from "@reelhand/models/library";
+import pLimit from "p-limit";
 import type { ReadConnection, WriteConnection } from "../http/connection";
 import {
 	mapRows,
@@ -53,17 +54,21 @@ export const setEpisodeMonitored = async (
 	});
 };
 
+// Concurrent read-modify-write cycles would overwrite each other's season.
+const runExclusively = pLimit(1);
+
 /** `PUT series` replaces the record, so the current record is sent back with only this flag changed. */
-export const setSeasonMonitored = async (
+export const setSeasonMonitored = (
 	connection: WriteConnection,
 	seriesId: number,
 	seasonNumber: number,
 	monitored: boolean,
-): Promise<void> => {
-	const route = `series/${seriesId}`;
-	const series = readRecord(await fetchManagerJson(connection, route));
-	const seasons = requireArray(series.seasons)
-		.map(readRecord)
-		.map((season) => (season.seasonNumber === seasonNumber ? { ...season, monitored } : season));
-	await sendManagerWrite(connection, "PUT", route, { json: { ...series, seasons } });
-};
+): Promise<void> =>
+	runExclusively(async () => {
+		const route = `series/${seriesId}`;
+		const series = readRecord(await fetchManagerJson(connection, route));
+		const seasons = requireArray(series.seasons)
+			.map(readRecord)
+			.map((season) => (season.seasonNumber === seasonNumber ? { ...season, monitored } : season));
+		await sendManagerWrite(connection, "PUT", route, { json: { ...series, seasons } });
+	});

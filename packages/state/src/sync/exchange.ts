@@ -1,0 +1,89 @@
+import {
+	downloadSyncBlob,
+	type SyncBlob,
+	type SyncGroup,
+	uploadSyncBlob,
+} from "@reelhand/api/sync";
+import type { PortableSettings } from "@reelhand/models/settings";
+import { mergeRecords } from "@reelhand/models/settings-merge";
+import { SyncError } from "@reelhand/models/sync-error";
+import type { Cipher } from "@reelhand/vault/cipher";
+import { decryptSettings, encryptSettings, parseEnvelope } from "@reelhand/vault/envelope";
+import { deriveSyncKeys, type SyncMembership } from "@reelhand/vault/sync-code";
+import { VaultError } from "@reelhand/vault/vault-error";
+import { dequal } from "dequal";
+import type { Runtime } from "../runtime";
+import { commitSettings, readPortableSettings } from "../settings/commit";
+import { storedRecords } from "../settings/store";
+import { readStoredValue } from "../storage/stored-value";
+
+const MAX_ATTEMPT_COUNT = 5;
+
+export const getSyncGroup = ({ serverUrl, code }: SyncMembership): SyncGroup => {
+	const { groupId, accessToken } = deriveSyncKeys(code);
+	return { serverUrl, groupId, accessToken };
+};
+
+const decryptBlob = async (
+	cipher: Cipher,
+	key: Uint8Array,
+	blob: SyncBlob,
+): Promise<PortableSettings> => {
+	try {
+		return await decryptSettings(cipher, key, parseEnvelope(blob.text));
+	} catch (error) {
+		throw new SyncError(
+			error instanceof VaultError && error.kind === "newerVersion"
+				? "newerVersion"
+				: "cannotDecrypt",
+		);
+	}
+};
+
+const mergeAndUpload = async (
+	runtime: Runtime,
+	membership: SyncMembership,
+	canCreateGroup: boolean,
+): Promise<void> => {
+	const { transport, cipher } = runtime.ports;
+	const group = getSyncGroup(membership);
+	const { encryptionKey } = deriveSyncKeys(membership.code);
+	const blob = await downloadSyncBlob(transport, group);
+	if (!blob && !canCreateGroup) {
+		throw new SyncError("groupNotFound");
+	}
+	const remote = blob && (await decryptBlob(cipher, encryptionKey, blob));
+	if (remote && !dequal(remote, readPortableSettings(runtime))) {
+		commitSettings(runtime, {
+			records: mergeRecords(readStoredValue(runtime, storedRecords), remote.records),
+			secrets: remote.secrets,
+		});
+	}
+	const merged = readPortableSettings(runtime);
+	if (!dequal(merged, remote)) {
+		await uploadSyncBlob(
+			transport,
+			group,
+			await encryptSettings(cipher, encryptionKey, merged),
+			blob?.etag,
+		);
+	}
+};
+
+/** Merges the group's blob into the local settings and uploads the result, repeating after a conflict. */
+export const exchangeSettings = async (
+	runtime: Runtime,
+	membership: SyncMembership,
+	canCreateGroup: boolean,
+): Promise<void> => {
+	for (let attempt = 1; ; attempt++) {
+		try {
+			return await mergeAndUpload(runtime, membership, canCreateGroup);
+		} catch (error) {
+			const isConflict = error instanceof SyncError && error.kind === "conflict";
+			if (!isConflict || attempt === MAX_ATTEMPT_COUNT) {
+				throw error;
+			}
+		}
+	}
+};
