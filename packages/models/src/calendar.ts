@@ -6,6 +6,7 @@ import {
 	type FileStatus,
 	getFileStatus,
 } from "./library";
+import type { SearchScope } from "./release";
 import { getTitleKey, type ReleaseDate, type ReleaseType, type TitleSummary } from "./title";
 
 export const RADAR_DAY_COUNT = 14;
@@ -61,7 +62,7 @@ const createEvent = (
 	const event = { key, day: getEntryDay(first), title: first.title };
 	if (first.kind === "movie") {
 		// No file is expected from a cinema release.
-		const isDue = first.release.type !== "inCinemas" && event.day < getLocalDay(now);
+		const isDue = first.release.type !== "inCinemas" && event.day <= getLocalDay(now);
 		const hasFile = entries.some((entry) => entry.hasFile);
 		const status = getFileStatus({
 			fileCount: Number(hasFile),
@@ -104,3 +105,17 @@ export const createCalendarEvents = (
 				(first.airsAt ?? 0) - (second.airsAt ?? 0) ||
 				compareStrings(first.title.name, second.title.name),
 		);
+
+/** Returns the search that would find the missing files of `event`, or null if none is missing. */
+export const getEventSearchScope = ({
+	status,
+	title: { remoteId },
+	episodes: [episode],
+}: CalendarEvent): SearchScope | null => {
+	if (status !== "missing" || !remoteId) {
+		return null;
+	}
+	return episode
+		? { type: "season", remoteId, seasonNumber: episode.seasonNumber }
+		: { type: "title", remoteId };
+};

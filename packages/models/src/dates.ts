@@ -1,4 +1,5 @@
 import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 
@@ -14,3 +15,6 @@ export const addDaysToDay = (day: string, dayCount: number): string =>
 
 /** Returns the month (`yyyy-MM`) of `day`. */
 export const getMonthOfDay = (day: string): string => day.slice(0, 7);
+
+export const addMonthsToDay = (day: string, monthCount: number): string =>
+	getLocalDay(addMonths(parseLocalDay(day), monthCount));

@@ -162,3 +162,12 @@ export type ImportCandidate = {
 
 export const isCandidateMatched = ({ title, episodes }: ImportCandidate): boolean =>
 	title !== null && (title.kind === "movie" || episodes.length > 0);
+
+/** Picks the largest matched file for each movie or episode, which leaves out samples and extras. */
+export const selectDefaultCandidates = (candidates: ImportCandidate[]): ImportCandidate[] =>
+	deduplicateBy(
+		candidates
+			.filter(isCandidateMatched)
+			.sort((first, second) => second.sizeBytes - first.sizeBytes),
+		({ title, episodes }) => [title?.remoteId, ...episodes.map(({ id }) => id)].join(),
+	);

@@ -80,6 +80,13 @@ export const getFileStatus = ({
 	return expectedFileCount > 0 ? "missing" : "unreleased";
 };
 
+const STATUS_PRECEDENCE: FileStatus[] = ["missing", "downloaded", "unreleased"];
+
+/** Summarizes several servers' copies. A missing copy is never hidden by a downloaded one. */
+export const getEntryStatus = (entry: LibraryEntry): FileStatus =>
+	STATUS_PRECEDENCE.find((status) => entry.some((item) => getFileStatus(item) === status)) ??
+	"unmonitored";
+
 export const getEpisodeFileStatus = (episode: Episode, now: number): FileStatus =>
 	getFileStatus({
 		fileCount: episode.file ? 1 : 0,

@@ -45,6 +45,9 @@ export const EMPTY_SECRETS: ServiceSecrets = {
 	headers: [],
 };
 
+export const listSecretValues = ({ apiKey, basicPassword, headers }: ServiceSecrets): string[] =>
+	[apiKey, basicPassword, ...headers.map((header) => header.value)].filter((value) => value !== "");
+
 export const SERVICE_STATUSES = ["unknown", "online", "offline", "authError"] as const;
 export type ServiceStatus = (typeof SERVICE_STATUSES)[number];
 

@@ -56,6 +56,8 @@ export type Title = TitleSummary & {
 	releaseDates: ReleaseDate[];
 };
 
+export const isFullTitle = (title: TitleSummary): title is Title => "overview" in title;
+
 export const getTitleKey = (title: TitleRef): string => `${title.kind}:${title.externalId}`;
 
 export type TitlePath = `/${TitleKind}/${number}`;

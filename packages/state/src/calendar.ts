@@ -9,7 +9,11 @@ import {
 import { concatenateRowLists, type RowList } from "@reelhand/models/collections";
 import { filterServices, MANAGER_TYPES, type Service } from "@reelhand/models/service";
 import { MINUTE_MS } from "@reelhand/models/units";
+import { useMemo } from "react";
+import { useCurrentTime } from "./clock";
 import { type CompositeQuery, combineQueries, type ServiceQuery } from "./query/descriptor";
+import { type QueryResult, useCompositeQuery } from "./query/hooks";
+import { useSettings } from "./settings/store";
 
 const createCalendarMonthQuery = (
 	serviceId: string,
@@ -36,3 +40,17 @@ export const createCalendarQuery = (
 			return { items: createCalendarEvents(items, range, now), skippedCount };
 		},
 	);
+
+export const useCalendarEvents = ({
+	firstDay,
+	lastDay,
+}: DayRange): QueryResult<RowList<CalendarEvent>> => {
+	const { services } = useSettings();
+	const now = useCurrentTime();
+	return useCompositeQuery(
+		useMemo(
+			() => createCalendarQuery(services, { firstDay, lastDay }, now),
+			[services, firstDay, lastDay, now],
+		),
+	);
+};

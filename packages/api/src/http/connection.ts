@@ -1,4 +1,5 @@
 import type { Service } from "@reelhand/models/service";
+import { listSecretValues } from "@reelhand/models/service";
 import { hasErrorKind, isConnectionError, ServiceError } from "@reelhand/models/service-error";
 import { SECOND_MS } from "@reelhand/models/units";
 import { type ApiRequest, addHeaders } from "./api-request";
@@ -53,7 +54,7 @@ export class ServiceClient {
 		this.#address = undefined;
 	}
 
-	#getAddress(): Promise<string> {
+	getAddress(): Promise<string> {
 		if (!this.#address || Date.now() > this.#addressExpiresAt) {
 			this.#addressExpiresAt = Date.now() + ADDRESS_TTL_MS;
 			this.#address = selectAddress(this.#endpoint);
@@ -79,7 +80,7 @@ export class ServiceClient {
 		if (secrets.apiKey === "") {
 			throw new ServiceError("missingApiKey");
 		}
-		const baseUrl = await this.#getAddress();
+		const baseUrl = await this.getAddress();
 		const authorizedRequest = addHeaders(
 			protocol.addApiKey(request, secrets.apiKey),
 			createProxyHeaders(secrets),
@@ -101,10 +102,10 @@ export class ServiceClient {
 	}
 
 	#redactSecrets(error: ServiceError): ServiceError {
-		const { apiKey, basicPassword, headers } = this.#endpoint.secrets;
-		const detail = [apiKey, basicPassword, ...headers.map((header) => header.value)]
-			.filter((secret) => secret !== "")
-			.reduce((text, secret) => text.replaceAll(secret, "•••"), error.detail);
+		const detail = listSecretValues(this.#endpoint.secrets).reduce(
+			(text, secret) => text.replaceAll(secret, "•••"),
+			error.detail,
+		);
 		return new ServiceError(error.kind, detail.slice(0, MAX_DETAIL_LENGTH));
 	}
 }

@@ -1,6 +1,8 @@
 import { lookUpTitles } from "@reelhand/api/manager/lookup";
 import type { LibraryIndex } from "@reelhand/models/library";
 import { searchEntries } from "@reelhand/models/library-view";
+import { createSearchMatcher, normalizeSearchText } from "@reelhand/models/search-text";
+import { STARTER_PICKS } from "@reelhand/models/starter-picks";
 import type { Title, TitleKind, TitleSummary } from "@reelhand/models/title";
 import { useEffect, useMemo, useState } from "react";
 import type { ServiceQuery } from "../query/descriptor";
@@ -47,14 +49,22 @@ export const useTitleSearch = (
 	const { data: titles = [], statuses } = useServiceQuery(
 		manager && !isTyping ? createSearchQuery(manager.id, term) : null,
 	);
+	// Among titles that all contain the term, the shortest is the closest match.
 	const libraryMatches = useMemo(
-		() => searchEntries([...index.values()], term).map((entry) => entry[0]),
+		() =>
+			searchEntries([...index.values()], term)
+				.map((entry) => entry[0])
+				.sort((first, second) => first.searchText.length - second.searchText.length),
 		[index, term],
 	);
+	const matchesTerm = createSearchMatcher(term);
+	const otherTitles = manager
+		? titles
+		: STARTER_PICKS[kind].filter((pick) => matchesTerm(normalizeSearchText(pick.name)));
 	const matchedIds = new Set(libraryMatches.map((title) => title.externalId));
 	return {
 		libraryMatches,
-		lookupMatches: titles.filter((title) => !matchedIds.has(title.externalId)),
+		lookupMatches: otherTitles.filter((title) => !matchedIds.has(title.externalId)),
 		isSearching: manager !== undefined && (isTyping || isAnyLoading(statuses)),
 		statuses,
 	};

@@ -12,7 +12,7 @@ import {
 	joinDownloads,
 	type ManagerQueueRow,
 } from "@reelhand/models/downloads";
-import { type HistoryPage, mergeHistoryPages } from "@reelhand/models/history";
+import { type HistoryPage, type MergedHistory, mergeHistoryPages } from "@reelhand/models/history";
 import {
 	filterServices,
 	MANAGER_TYPES,
@@ -116,7 +116,7 @@ const createHistoryPageQuery = (
 export const createHistoryQuery = (
 	services: Service[],
 	pageCount: number,
-): CompositeQuery<ReturnType<typeof mergeHistoryPages>> =>
+): CompositeQuery<MergedHistory> =>
 	combineQueries(
 		services.flatMap((service) =>
 			Array.from({ length: pageCount }, (_, index) => createHistoryPageQuery(service, index + 1)),

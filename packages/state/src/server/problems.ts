@@ -9,6 +9,7 @@ import { useMemo } from "react";
 import { createDownloadsQuery, createWarningsQuery } from "../downloads/queries";
 import type { CompositeQuery } from "../query/descriptor";
 import { type QueryResult, useCompositeQuery } from "../query/hooks";
+import type { QueryStatus } from "../query/status";
 import { findServiceHealth, storedHealth } from "../services/health";
 import { useSettings } from "../settings/store";
 import { useStoredValue } from "../storage/stored-value";
@@ -74,3 +75,7 @@ export const useProblems = (): QueryResult<Problem[]> => {
 		useMemo(() => createProblemsQuery(services, healthList), [services, healthList]),
 	);
 };
+
+/** A feature that the owner has switched off has nothing to check, so it is not a failure. */
+export const haveChecksFailed = (statuses: Pick<QueryStatus, "error">[]): boolean =>
+	statuses.some(({ error }) => error && error.kind !== "featureDisabled");

@@ -1,6 +1,6 @@
 import type { ServiceClient } from "@reelhand/api/http/connection";
 import { createServiceClient } from "@reelhand/api/service-client";
-import { EMPTY_SECRETS } from "@reelhand/models/service";
+import { EMPTY_SECRETS, type Service } from "@reelhand/models/service";
 import { ServiceError } from "@reelhand/models/service-error";
 import { memoizePerRuntime, type Runtime } from "../runtime";
 import { readServiceSecrets } from "../settings/secrets";
@@ -34,3 +34,8 @@ export const resetServiceAddresses = (runtime: Runtime): void => {
 		client.resetAddress();
 	}
 };
+
+export const findReachableUrl = (runtime: Runtime, service: Service): Promise<string> =>
+	getServiceClient(runtime, service.id)
+		.getAddress()
+		.catch(() => service.baseUrl);

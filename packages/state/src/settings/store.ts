@@ -29,6 +29,9 @@ export const findService = (
 	serviceId: string | undefined,
 ): Service | undefined => settings.services.find((service) => service.id === serviceId);
 
+export const getServiceName = (settings: Settings, serviceId: string): string =>
+	findService(settings, serviceId)?.name ?? "";
+
 export const useSettings = (): Settings => useRuntimeAtom(getSettingsAtom(useRuntime()));
 
 export const useServices = (types: readonly ServiceType[] = SERVICE_TYPES): Service[] => {
