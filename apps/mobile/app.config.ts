@@ -1,0 +1,71 @@
+import type { ExpoConfig } from "expo/config";
+
+const VERSION = "2.0.0";
+const BUNDLE_ID = "app.reelhand";
+
+const FONT_FILES = { 400: "400Regular", 500: "500Medium", 600: "600SemiBold" };
+
+const fontDefinitions = Object.entries(FONT_FILES).map(([weight, name]) => ({
+	weight: Number(weight),
+	path: `../../node_modules/@expo-google-fonts/rubik/${name}/Rubik_${name}.ttf`,
+}));
+
+const config: ExpoConfig = {
+	name: "Reelhand",
+	slug: "reelhand",
+	scheme: "reelhand",
+	version: VERSION,
+	icon: "./assets/icon.png",
+	userInterfaceStyle: "automatic",
+	platforms: ["ios", "android"],
+	ios: {
+		bundleIdentifier: BUNDLE_ID,
+		// A receipt reports the build number as the original version, so it must not be below firstFreeVersion.
+		buildNumber: VERSION,
+		supportsTablet: true,
+		infoPlist: {
+			// Home servers often use plain HTTP, also at VPN addresses that do not count as local.
+			NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+			NSLocalNetworkUsageDescription: "Reelhand connects to your servers on this network.",
+		},
+	},
+	android: {
+		package: BUNDLE_ID,
+		// Keystore keys do not leave a device, so a system backup would restore services without their secrets.
+		allowBackup: false,
+		adaptiveIcon: {
+			foregroundImage: "./assets/mark-light.png",
+			monochromeImage: "./assets/mark-light.png",
+			backgroundColor: "#1c1918",
+		},
+	},
+	plugins: [
+		"expo-router",
+		["expo-secure-store", { faceIDPermission: false }],
+		["expo-build-properties", { android: { usesCleartextTraffic: true } }],
+		[
+			"expo-font",
+			{
+				ios: { fonts: fontDefinitions.map(({ path }) => path) },
+				android: { fonts: [{ fontFamily: "Rubik", fontDefinitions }] },
+			},
+		],
+		[
+			"expo-splash-screen",
+			{
+				image: "./assets/mark-dark.png",
+				imageWidth: 220,
+				backgroundColor: "#f4f1ed",
+				dark: { image: "./assets/mark-light.png", backgroundColor: "#1c1918" },
+			},
+		],
+	],
+	experiments: { typedRoutes: true, reactCompiler: true },
+	extra: {
+		/** Whoever first downloaded an earlier version paid for it and keeps full access. */
+		firstFreeVersion: "2.0.0",
+		syncServerUrl: process.env.REELHAND_SYNC_URL ?? "",
+	},
+};
+
+export default config;

@@ -1,0 +1,4 @@
+import { createTabRoute } from "../../components/screen/boundary";
+import { CalendarPage } from "../../pages/calendar";
+
+export default createTabRoute(CalendarPage);

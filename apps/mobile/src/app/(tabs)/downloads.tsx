@@ -1,0 +1,4 @@
+import { createTabRoute } from "../../components/screen/boundary";
+import { DownloadsPage } from "../../pages/downloads";
+
+export default createTabRoute(DownloadsPage);

@@ -1,0 +1,1 @@
+export { ContainerLogsPage as default } from "../pages/container-logs";

@@ -1,0 +1,1 @@
+export { EditServicePage as default } from "../../pages/service-editor";

@@ -1,0 +1,1 @@
+export { NewServicePage as default } from "../../pages/service-editor";

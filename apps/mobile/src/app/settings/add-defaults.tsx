@@ -1,0 +1,1 @@
+export { AddDefaultsPage as default } from "../../pages/settings/add-defaults";

@@ -1,0 +1,32 @@
+import type { Download } from "@reelhand/models/downloads";
+import { useRuntime } from "@reelhand/state/runtime-context";
+import { describeDownloadContent, getDownloadName } from "@reelhand/ui/describe-download";
+import { dequal } from "dequal";
+import { memo, type ReactElement } from "react";
+import { createJobPauseAction, openDownloadMenu } from "../../actions/downloads/download-menu";
+import { DownloadProgress } from "../../components/download-progress";
+import { IconButton } from "../../components/icon-button";
+import { Poster } from "../../components/poster";
+import { Row } from "../../components/row";
+
+const DownloadRowContent = ({ download }: { download: Download }): ReactElement => {
+	const runtime = useRuntime();
+	const openRowMenu = (): void => openDownloadMenu(runtime, download);
+	return (
+		<Row
+			title={getDownloadName(download)}
+			subtitle={describeDownloadContent(download)}
+			leading={<Poster title={download.title} isThumbnail />}
+			controls={
+				download.queuedJob && <IconButton {...createJobPauseAction(runtime, download.queuedJob)} />
+			}
+			onPress={openRowMenu}
+			onLongPress={openRowMenu}
+		>
+			<DownloadProgress download={download} />
+		</Row>
+	);
+};
+
+/** Every poll creates new `Download` objects, so rows are compared by value. */
+export const DownloadRow = memo(DownloadRowContent, dequal);

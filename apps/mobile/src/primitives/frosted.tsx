@@ -1,0 +1,31 @@
+import { BlurView } from "expo-blur";
+import type { ReactElement, RefObject } from "react";
+import { View } from "react-native";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { FILL_STYLE } from "../theme/layout";
+
+/** `blurTarget` is the content behind the surface, which Android needs in order to blur it. */
+export const FrostedBackground = ({
+	blurTarget,
+}: {
+	blurTarget: RefObject<View | null>;
+}): ReactElement => {
+	const { theme } = useUnistyles();
+	return (
+		<View style={styles.fill}>
+			<BlurView
+				blurTarget={blurTarget}
+				blurMethod="dimezisBlurViewSdk31Plus"
+				intensity={80}
+				tint={theme.name}
+				style={FILL_STYLE}
+			/>
+			<View style={[styles.fill, styles.tint]} />
+		</View>
+	);
+};
+
+const styles = StyleSheet.create((theme) => ({
+	fill: { position: "absolute", inset: 0, pointerEvents: "none" },
+	tint: { backgroundColor: theme.colors.frost },
+}));

@@ -1,0 +1,65 @@
+import { fetchTransport } from "@reelhand/api/http/transport";
+import { deviceCipher } from "@reelhand/device/cipher";
+import { createMmkvStore } from "@reelhand/device/mmkv-store";
+import { observeForeground, observeNetwork } from "@reelhand/device/observers";
+import type { KeyValueStore, PosterStore, StatePorts } from "@reelhand/state/ports";
+import { getDocumentAsync } from "expo-document-picker";
+import type { FileAccess } from "../../apps/mobile/src/ports";
+
+/** Stands in for the secure store, which browsers lack. */
+export const createLocalStore = (namespace: string): KeyValueStore => ({
+	read: (key) => localStorage.getItem(`${namespace}:${key}`) ?? undefined,
+	write: (key, value) => localStorage.setItem(`${namespace}:${key}`, value),
+	remove: (key) => localStorage.removeItem(`${namespace}:${key}`),
+});
+
+const convertToDataUri = (blob: Blob): Promise<string> =>
+	new Promise((resolve) => {
+		const reader = new FileReader();
+		reader.onload = () => resolve(String(reader.result));
+		reader.readAsDataURL(blob);
+	});
+
+const browserPosterStore: PosterStore = {
+	find: async (serviceId, name) => {
+		const response = await caches.match(`/${name}`, { cacheName: serviceId });
+		return response && convertToDataUri(await response.blob());
+	},
+	save: async (serviceId, name, bytes) => {
+		const blob = new Blob([bytes], { type: "image/jpeg" });
+		await (await caches.open(serviceId)).put(`/${name}`, new Response(blob));
+		return convertToDataUri(blob);
+	},
+	removeAll: (serviceId) => void caches.delete(serviceId),
+};
+
+/** Uses the device's own ports wherever they work in a browser. */
+export const createBrowserPorts = (): StatePorts => ({
+	transport: fetchTransport,
+	cipher: deviceCipher,
+	settingsStore: createMmkvStore("settings"),
+	cacheStore: createMmkvStore("cache"),
+	secretStore: createLocalStore("secure-store"),
+	posterStore: browserPosterStore,
+	observeNetwork,
+	observeForeground,
+});
+
+export const browserFiles: FileAccess = {
+	pickFile: async () => {
+		const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+		return file
+			? {
+					name: file.name,
+					sizeBytes: file.size,
+					readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+				}
+			: null;
+	},
+	exportFile: async (name, text) => {
+		Object.assign(document.createElement("a"), {
+			download: name,
+			href: await convertToDataUri(new Blob([text])),
+		}).click();
+	},
+};
