@@ -5,6 +5,7 @@ import add from "./en/add.json";
 import backup from "./en/backup.json";
 import calendar from "./en/calendar.json";
 import common from "./en/common.json";
+import companion from "./en/companion.json";
 import details from "./en/details.json";
 import discover from "./en/discover.json";
 import downloads from "./en/downloads.json";
@@ -14,6 +15,7 @@ import server from "./en/server.json";
 import services from "./en/services.json";
 import settings from "./en/settings.json";
 import sync from "./en/sync.json";
+import tv from "./en/tv.json";
 import unlock from "./en/unlock.json";
 import values from "./en/values.json";
 
@@ -22,6 +24,7 @@ const english = {
 	backup,
 	calendar,
 	common,
+	companion,
 	details,
 	discover,
 	downloads,
@@ -31,6 +34,7 @@ const english = {
 	services,
 	settings,
 	sync,
+	tv,
 	unlock,
 	values,
 };

@@ -3,6 +3,14 @@ import type { ExpoConfig } from "expo/config";
 const VERSION = "2.0.0";
 const BUNDLE_ID = "app.reelhand";
 
+const APP_GROUP = `group.${BUNDLE_ID}`;
+
+const WIDGET = {
+	name: "UpcomingWidget",
+	label: "Upcoming",
+	description: "Your next five releases.",
+};
+
 const FONT_FILES = { 400: "400Regular", 500: "500Medium", 600: "600SemiBold" };
 
 const fontDefinitions = Object.entries(FONT_FILES).map(([weight, name]) => ({
@@ -23,7 +31,10 @@ const config: ExpoConfig = {
 		// A receipt reports the build number as the original version, so it must not be below firstFreeVersion.
 		buildNumber: VERSION,
 		supportsTablet: true,
+		appleTeamId: process.env.APPLE_TEAM_ID,
+		entitlements: { "com.apple.security.application-groups": [APP_GROUP] },
 		infoPlist: {
+			ReelhandAppGroup: APP_GROUP,
 			// Home servers often use plain HTTP, also at VPN addresses that do not count as local.
 			NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
 			NSLocalNetworkUsageDescription: "Reelhand connects to your servers on this network.",
@@ -41,6 +52,42 @@ const config: ExpoConfig = {
 	},
 	plugins: [
 		"expo-router",
+		"expo-background-task",
+		"expo-quick-actions",
+		"@bacons/apple-targets",
+		"./targets/intents/plugin.js",
+		[
+			"expo-widgets",
+			{
+				groupIdentifier: APP_GROUP,
+				bundleIdentifier: `${BUNDLE_ID}.widgets`,
+				widgets: [
+					{
+						name: WIDGET.name,
+						displayName: WIDGET.label,
+						description: WIDGET.description,
+						supportedFamilies: ["systemMedium"],
+					},
+				],
+			},
+		],
+		// The periodic update only redraws saved data, so that day labels stay right.
+		[
+			"react-native-android-widget",
+			{
+				widgets: [
+					{
+						...WIDGET,
+						minWidth: "250dp",
+						minHeight: "140dp",
+						targetCellWidth: 4,
+						targetCellHeight: 2,
+						resizeMode: "horizontal|vertical",
+						updatePeriodMillis: 1_800_000,
+					},
+				],
+			},
+		],
 		["expo-secure-store", { faceIDPermission: false }],
 		["expo-build-properties", { android: { usesCleartextTraffic: true } }],
 		[
@@ -64,6 +111,7 @@ const config: ExpoConfig = {
 	extra: {
 		/** Whoever first downloaded an earlier version paid for it and keeps full access. */
 		firstFreeVersion: "2.0.0",
+		appGroup: APP_GROUP,
 		syncServerUrl: process.env.REELHAND_SYNC_URL ?? "",
 	},
 };

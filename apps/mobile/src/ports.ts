@@ -1,3 +1,5 @@
+import type { IntentName } from "@reelhand/companion/intents/names";
+import type { CompanionPorts, Push } from "@reelhand/companion/ports";
 import type { StatePorts } from "@reelhand/state/ports";
 import type { Pbkdf2 } from "@reelhand/vault/cipher";
 import { createContext, use } from "react";
@@ -10,7 +12,19 @@ export type FileAccess = {
 	exportFile: (name: string, text: string) => Promise<void>;
 };
 
-export type AppPorts = StatePorts & { pbkdf2: Pbkdf2; files: FileAccess };
+/** Offers `shortcuts` on the app's launcher icon. Returns a function that removes `onSelect`. */
+export type LauncherShortcuts = (
+	shortcuts: { id: IntentName; title: string }[],
+	onSelect: (id: string) => void,
+) => () => void;
+
+export type AppPorts = StatePorts &
+	CompanionPorts & {
+		pbkdf2: Pbkdf2;
+		files: FileAccess;
+		offerShortcuts?: LauncherShortcuts;
+		push?: Push;
+	};
 
 export const AppPortsContext = createContext<AppPorts | null>(null);
 

@@ -1,3 +1,4 @@
+import { startCompanions } from "@reelhand/companion/start-companions";
 import { createRuntime } from "@reelhand/state/create-runtime";
 import { verifyEntitlement } from "@reelhand/state/entitlement";
 import type { Runtime } from "@reelhand/state/runtime";
@@ -20,6 +21,7 @@ export const startApp = (ports: AppPorts): Runtime => {
 	const runtime = createRuntime(ports);
 	void verifyEntitlement(runtime, BUILD_CONFIG.firstFreeVersion);
 	startAutomaticSync(runtime);
+	startCompanions(runtime, ports);
 	registerRootComponent(() => (
 		<AppPortsContext value={ports}>
 			<RuntimeContext value={runtime}>

@@ -9,7 +9,9 @@ import {
 import type { SearchScope } from "./release";
 import { getTitleKey, type ReleaseDate, type ReleaseType, type TitleSummary } from "./title";
 
-export const RADAR_DAY_COUNT = 14;
+const RADAR_DAY_COUNT = 14;
+/** The longest range that never spans more than two months. */
+const UPCOMING_DAY_COUNT = 28;
 
 /** A release as one server reports it. An episode stores an instant, so it follows the device's time zone. */
 export type CalendarEntry = { title: TitleSummary; hasFile: boolean } & (
@@ -31,10 +33,22 @@ export type CalendarEvent = {
 /** An inclusive range of calendar dates. */
 export type DayRange = { firstDay: string; lastDay: string };
 
-export const getRadarRange = (today: string): DayRange => ({
+export const getUpcomingRange = (today: string): DayRange => ({
 	firstDay: today,
-	lastDay: addDaysToDay(today, RADAR_DAY_COUNT - 1),
+	lastDay: addDaysToDay(today, UPCOMING_DAY_COUNT - 1),
 });
+
+/** Groups the events of the next 14 days by day. */
+export const groupRadarEvents = (
+	upcomingEvents: CalendarEvent[],
+	today: string,
+): Map<string, CalendarEvent[]> => {
+	const endDay = addDaysToDay(today, RADAR_DAY_COUNT);
+	return groupBy(
+		upcomingEvents.filter((event) => event.day < endDay),
+		(event) => event.day,
+	);
+};
 
 // Days compare as strings, so day 31 is a valid upper bound for every month.
 export const getMonthRange = (month: string): DayRange => ({

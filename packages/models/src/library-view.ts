@@ -40,6 +40,13 @@ export const DEFAULT_LIBRARY_VIEW: LibraryView = {
 	tagLabel: null,
 };
 
+/** Choosing the current sort key again reverses the order. */
+export const changeSortKey = (view: LibraryView, sortKey: LibrarySortKey): LibraryView => ({
+	...view,
+	sortKey,
+	isDescending: sortKey === view.sortKey ? !view.isDescending : sortKey !== "title",
+});
+
 export type ServiceTag = Tag & { serviceId: string };
 
 const STATUS_PREDICATES: Record<StatusFilter, (item: LibraryItem) => boolean> = {

@@ -10,6 +10,9 @@ export const getManagerType = (kind: TitleKind): ServiceType =>
 export const getTitleKind = (manager: Pick<Service, "type">): TitleKind =>
 	manager.type === "movies" ? "movie" : "series";
 
+export const listManagedKinds = (services: Service[]): TitleKind[] =>
+	TITLE_KINDS.filter((kind) => services.some((service) => service.type === getManagerType(kind)));
+
 /** Identifies a title across servers. `externalId` is a movie's tmdbId or a series' tvdbId. */
 export type TitleRef = { kind: TitleKind; externalId: number };
 

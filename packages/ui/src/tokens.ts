@@ -32,7 +32,11 @@ export const PALETTES = {
 } as const satisfies Record<string, Palette>;
 
 /** Colours for content drawn on a poster, which does not follow the theme. */
-export const POSTER_COLORS = { text: "#ffffff", scrim: "rgba(16, 14, 13, 0.82)" };
+export const POSTER_COLORS = {
+	text: "#ffffff",
+	ornament: "rgba(0, 0, 0, 0.16)",
+	scrim: "rgba(16, 14, 13, 0.82)",
+};
 
 const PLACEHOLDER_COLORS = [
 	"#5b4137",

@@ -15,6 +15,8 @@ type Props = Action & {
 	size?: "regular" | "small";
 	trailingIcon?: IconComponent;
 	accessibilityLabel?: string;
+	/** Shares the remaining width of the parent row. */
+	isFlexible?: boolean;
 };
 
 export const Button = ({
@@ -22,6 +24,7 @@ export const Button = ({
 	size = "regular",
 	trailingIcon,
 	accessibilityLabel,
+	isFlexible = false,
 	...action
 }: Props): ReactElement => {
 	const { onPress, isDisabled, isLocked, isBusy } = useAction(action);
@@ -35,7 +38,7 @@ export const Button = ({
 			aria-busy={isBusy}
 			disabled={isDisabled}
 			onPress={onPress}
-			style={styles.target}
+			style={[styles.target, isFlexible && styles.flexible]}
 		>
 			<View style={styles.body(variant === "primary" ? tone : "surface", size === "small")}>
 				{isBusy ? (
@@ -70,5 +73,6 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: theme.radius,
 		backgroundColor: theme.colors[fill],
 	}),
+	flexible: { flexGrow: 1 },
 	label: { flexShrink: 1 },
 }));

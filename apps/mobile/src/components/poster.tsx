@@ -42,6 +42,7 @@ const PosterArtwork = ({
 	}
 	return (
 		<View style={styles.placeholder(getPlaceholderColor(title.externalId))}>
+			<View style={styles.placeholderRing} />
 			<KindGlyph size={20} color={POSTER_COLORS.text} />
 			{!isThumbnail && (
 				<Text variant="smallLabel" isCentered numberOfLines={4} style={styles.name}>
@@ -86,6 +87,15 @@ const styles = StyleSheet.create((theme) => ({
 		padding: theme.getSpacing(1),
 		backgroundColor,
 	}),
+	placeholderRing: {
+		position: "absolute",
+		right: "-45%",
+		bottom: "-28%",
+		width: "120%",
+		aspectRatio: 1,
+		borderRadius: 999,
+		backgroundColor: POSTER_COLORS.ornament,
+	},
 	badge: {
 		position: "absolute",
 		top: 6,

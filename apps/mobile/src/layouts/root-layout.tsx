@@ -11,6 +11,7 @@ import { showError } from "../actions/feedback";
 import { ScreenBoundary } from "../components/screen/boundary";
 import { SheetHost } from "../components/sheet/sheet-host";
 import { ToastHost } from "../components/toast-host";
+import { useSystemEntryPoints } from "../hooks/use-system-entry-points";
 
 const applyAppearance = (appearance: Preferences["appearance"]): void => {
 	UnistylesRuntime.setAdaptiveThemes(appearance === "system");
@@ -25,6 +26,7 @@ const AppEffects = (): ReactElement => {
 	const { theme } = useUnistyles();
 	useLayoutEffect(() => applyAppearance(appearance), [appearance]);
 	useOfflineServiceRecovery();
+	useSystemEntryPoints();
 	const settingsProblem = useSettingsProblem();
 	useEffect(() => {
 		if (settingsProblem) {

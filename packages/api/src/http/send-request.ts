@@ -25,11 +25,14 @@ export type HttpResponse = Omit<TransportResponse, "body"> & {
 	bytes: Uint8Array<ArrayBuffer>;
 };
 
+const getMaxResponseBytes = ({ timeoutKind }: RequestOptions): number =>
+	timeoutKind === "library" ? MAX_LIBRARY_BYTES : MAX_RESPONSE_BYTES;
+
 const readBody = async (
 	response: TransportResponse,
 	options: RequestOptions,
 ): Promise<Pick<HttpResponse, "text" | "bytes">> => {
-	const maxByteCount = options.timeoutKind === "library" ? MAX_LIBRARY_BYTES : MAX_RESPONSE_BYTES;
+	const maxByteCount = getMaxResponseBytes(options);
 	if (Number(response.headers.get("content-length")) > maxByteCount) {
 		throw new ServiceError("responseTooLarge");
 	}
@@ -63,7 +66,7 @@ export const sendHttpRequest = async (
 	const timer = setTimeout(() => controller.abort(), TIMEOUTS_MS[options.timeoutKind]);
 	let response: TransportResponse | undefined;
 	try {
-		response = await transport.send(request, signal);
+		response = await transport.send(request, signal, getMaxResponseBytes(options));
 		return {
 			status: response.status,
 			headers: response.headers,

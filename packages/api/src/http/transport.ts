@@ -21,7 +21,11 @@ export type CertificateInfo = { fingerprint: string; isTrustedBySystem: boolean 
 /** Sends one HTTP request. It must not follow redirects, since a request carries secrets. */
 export type Transport = {
 	/** Rejects with a `certificateChanged` `ServiceError` if `pinnedFingerprint` does not match. */
-	send: (request: TransportRequest, signal: AbortSignal) => Promise<TransportResponse>;
+	send: (
+		request: TransportRequest,
+		signal: AbortSignal,
+		maxResponseBytes: number,
+	) => Promise<TransportResponse>;
 	/** Reads the certificate of `origin` without sending a request. Absent where pinning is unsupported. */
 	inspectCertificate?: (origin: string) => Promise<CertificateInfo>;
 };

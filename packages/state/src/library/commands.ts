@@ -84,7 +84,7 @@ export const createDeleteCommands = (items: LibraryItem[], deleteFiles: boolean)
 			() => null,
 			() => null,
 		),
-		invalidatedQueries: ["copy", "wanted", "calendar"],
+		invalidatedQueries: ["copy", "wanted", "calendar", "search"],
 	}));
 
 export const createTitleSearchCommands = (items: LibraryItem[]): Command[] =>

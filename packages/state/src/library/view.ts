@@ -6,13 +6,13 @@ import {
 	type LibraryView,
 	libraryViewSchema,
 } from "@reelhand/models/library-view";
-import { TITLE_KINDS, type TitleKind } from "@reelhand/models/title";
+import { listManagedKinds, TITLE_KINDS, type TitleKind } from "@reelhand/models/title";
 import { useMemo } from "react";
 import * as yup from "yup";
 import { combineQueries } from "../query/descriptor";
 import { useCompositeQuery } from "../query/hooks";
 import type { QueryStatus } from "../query/status";
-import { useManagers } from "../settings/store";
+import { useManagers, useServices } from "../settings/store";
 import { createTypeGuard } from "../storage/mirrored-value";
 import { defineStoredValue, type StoredValue, useStoredValue } from "../storage/stored-value";
 import { createLibraryQueries, createTagsQuery } from "./queries";
@@ -34,6 +34,13 @@ export const storedLibraryViews: Record<TitleKind, StoredValue<LibraryView>> = {
 		createTypeGuard(libraryViewSchema),
 		DEFAULT_LIBRARY_VIEW,
 	),
+};
+
+/** Returns the kinds that have a manager, and the one to show. */
+export const useLibraryKind = (): { kind: TitleKind | undefined; kinds: TitleKind[] } => {
+	const kinds = listManagedKinds(useServices());
+	const storedKind = useStoredValue(storedLibraryKind);
+	return { kinds, kind: kinds.includes(storedKind) ? storedKind : kinds[0] };
 };
 
 export type LibraryListing = {

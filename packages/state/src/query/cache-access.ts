@@ -3,6 +3,7 @@ import type { QueryState } from "@tanstack/react-query";
 import { isOnlineAtom, type Runtime } from "../runtime";
 import type { CompositeQuery, ServiceQuery } from "./descriptor";
 import { createQueryOptions } from "./options";
+import { getOldestUpdateTime } from "./status";
 
 /** Returns the query's state, loading its persisted copy if it is not in memory. */
 export const getQueryState = <Data>(
@@ -28,12 +29,21 @@ export const readCompositeQuery = <Result>(
 	composite: CompositeQuery<Result>,
 ): Result => composite.select((query) => getQueryState(runtime, query).data);
 
-/** Fetches the stale queries of `composite`. A query that fails keeps its earlier data. */
-export const refreshCompositeQuery = async (
+/** Returns when the oldest data of `queries` was fetched, or null if none has any. */
+export const getOldestFetchTime = (
 	runtime: Runtime,
-	composite: CompositeQuery<unknown>,
+	queries: ServiceQuery<unknown>[],
+): number | null =>
+	getOldestUpdateTime(
+		queries.map((query) => ({ updatedAt: getQueryState(runtime, query).dataUpdatedAt || null })),
+	);
+
+/** Fetches those of `queries` that are stale. A query that fails keeps its earlier data. */
+export const refreshQueries = async (
+	runtime: Runtime,
+	queries: ServiceQuery<unknown>[],
 ): Promise<void> => {
-	await Promise.allSettled(composite.queries.map((query) => fetchServiceQuery(runtime, query)));
+	await Promise.allSettled(queries.map((query) => fetchServiceQuery(runtime, query)));
 };
 
 /** Marks the service's queries called `name`, or all of them, stale and refetches the visible ones. */

@@ -44,6 +44,14 @@ export const combineQueries = <Data, Result>(
 	select: (read) => combine(readLoadedData(read, queries)),
 });
 
+export const mapCompositeQuery = <Input, Result>(
+	composite: CompositeQuery<Input>,
+	mapResult: (input: Input) => Result,
+): CompositeQuery<Result> => ({
+	queries: composite.queries,
+	select: (read) => mapResult(composite.select(read)),
+});
+
 export const getQueryKey = (query: ServiceQuery<unknown>): (string | number)[] => [
 	query.serviceId,
 	...query.key,

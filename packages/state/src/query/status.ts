@@ -16,7 +16,7 @@ export const isAnyLoading = (statuses: QueryStatus[]): boolean =>
 export const listUnavailable = (statuses: QueryStatus[]): QueryStatus[] =>
 	statuses.filter((status) => status.updatedAt === null && status.error);
 
-export const getOldestUpdateTime = (statuses: QueryStatus[]): number | null => {
+export const getOldestUpdateTime = (statuses: Pick<QueryStatus, "updatedAt">[]): number | null => {
 	const times = statuses.map((status) => status.updatedAt).filter(isDefined);
 	return times.length > 0 ? Math.min(...times) : null;
 };

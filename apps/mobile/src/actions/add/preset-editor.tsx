@@ -110,13 +110,12 @@ const PresetForm = ({
 						onPress={() => confirmDeletion(preset)}
 					/>
 				)}
-				<VStack isFlexible>
-					<Button
-						label={t("common.save")}
-						isDisabled={available ? !areOptionsAvailable(options, available) : !initialOptions}
-						onPress={submitPreset}
-					/>
-				</VStack>
+				<Button
+					isFlexible
+					label={t("common.save")}
+					isDisabled={available ? !areOptionsAvailable(options, available) : !initialOptions}
+					onPress={submitPreset}
+				/>
 			</HStack>
 		</VStack>
 	);

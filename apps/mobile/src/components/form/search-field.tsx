@@ -5,9 +5,14 @@ import { useTranslation } from "react-i18next";
 import { Input } from "../../primitives/input";
 import { IconButton } from "../icon-button";
 
-type Props = { label: string; value: string; onChange: (value: string) => void };
+type Props = {
+	label: string;
+	value: string;
+	onChange: (value: string) => void;
+	onSubmit?: () => void;
+};
 
-export const SearchField = ({ label, value, onChange }: Props): ReactElement => {
+export const SearchField = ({ label, value, onChange, onSubmit }: Props): ReactElement => {
 	const { t } = useTranslation();
 	const clearButton = (
 		<IconButton label={t("common.clearSearch")} icon={CloseIcon} onPress={() => onChange("")} />
@@ -22,6 +27,7 @@ export const SearchField = ({ label, value, onChange }: Props): ReactElement => 
 			onChangeText={onChange}
 			maxLength={MAX_SEARCH_LENGTH}
 			returnKeyType="search"
+			onSubmitEditing={onSubmit}
 			trailing={value !== "" && clearButton}
 		/>
 	);

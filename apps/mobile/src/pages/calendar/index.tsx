@@ -1,4 +1,4 @@
-import { getMonthRange, getRadarRange } from "@reelhand/models/calendar";
+import { getMonthRange, getUpcomingRange } from "@reelhand/models/calendar";
 import { getLocalDay, getMonthOfDay } from "@reelhand/models/dates";
 import { MANAGER_TYPES } from "@reelhand/models/service";
 import { useCalendarEvents } from "@reelhand/state/calendar";
@@ -24,7 +24,7 @@ export const CalendarPage = (): ReactElement => {
 	const [chosenDay, setChosenDay] = useState<string>();
 	const selectedDay = chosenDay ?? today;
 	const events = useCalendarEvents(
-		view === "radar" ? getRadarRange(today) : getMonthRange(getMonthOfDay(selectedDay)),
+		view === "radar" ? getUpcomingRange(today) : getMonthRange(getMonthOfDay(selectedDay)),
 	);
 	const content =
 		view === "radar" ? (

@@ -1,5 +1,6 @@
 import type { CalendarEvent } from "@reelhand/models/calendar";
-import { groupBy, type RowList } from "@reelhand/models/collections";
+import { groupRadarEvents } from "@reelhand/models/calendar";
+import type { RowList } from "@reelhand/models/collections";
 import type { QueryResult } from "@reelhand/state/query/hooks";
 import { formatRelativeDay } from "@reelhand/ui/format-time";
 import { CalendarIcon } from "@reelhand/ui/icons";
@@ -18,9 +19,10 @@ type Props = QueryResult<RowList<CalendarEvent>> & { today: string };
 
 export const RadarView = ({ data, statuses, today }: Props): ReactElement => {
 	const { t } = useTranslation();
-	const items = [...groupBy(data.items, (event) => event.day)].flatMap(
-		([day, events]): RadarItem[] => [day, ...events],
-	);
+	const items = [...groupRadarEvents(data.items, today)].flatMap(([day, events]): RadarItem[] => [
+		day,
+		...events,
+	]);
 	return (
 		<ListBody
 			items={items}

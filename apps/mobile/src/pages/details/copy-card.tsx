@@ -5,8 +5,7 @@ import { createOptionsQuery } from "@reelhand/state/library/queries";
 import { useServiceQuery } from "@reelhand/state/query/hooks";
 import { useRuntime } from "@reelhand/state/runtime-context";
 import { getServiceName, useSettings } from "@reelhand/state/settings/store";
-import { describeDownloadContent } from "@reelhand/ui/describe-download";
-import { describeCopyFiles } from "@reelhand/ui/describe-title";
+import { describeCopyFiles, formatEpisodeRange } from "@reelhand/ui/describe-title";
 import { joinFacts } from "@reelhand/ui/format-number";
 import { describeFileStatus } from "@reelhand/ui/statuses";
 import type { ReactElement } from "react";
@@ -66,7 +65,9 @@ export const CopyCard = ({ item, copy, downloads }: Props): ReactElement => {
 				</VStack>
 				{downloads.map((download) => (
 					<VStack key={download.key} gap={0.25}>
-						<Text variant="smallLabel">{describeDownloadContent(download)}</Text>
+						{download.episodes.length > 0 && (
+							<Text variant="smallLabel">{formatEpisodeRange(download.episodes)}</Text>
+						)}
 						<DownloadProgress download={download} />
 					</VStack>
 				))}

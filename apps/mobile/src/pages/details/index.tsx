@@ -64,12 +64,15 @@ const TitleDetailsPage = ({ kind, externalId }: TitleRef): ReactElement => {
 					isLoading={isLoading}
 				/>
 				<View style={styles.buttons}>
-					{summary && !isInLibrary && <Button {...createAddAction(summary, otherManagers)} />}
+					{summary && !isInLibrary && (
+						<Button {...createAddAction(summary, otherManagers)} isFlexible />
+					)}
 					<Button
 						{...createWebPageAction(trailerLabel, title ? getTrailerUrl(title) : "")}
 						icon={PlayIcon}
 						variant="secondary"
 						isDisabled={!title}
+						isFlexible
 					/>
 				</View>
 				{title ? (
@@ -112,7 +115,7 @@ const styles = StyleSheet.create((theme) => ({
 	buttons: {
 		flexDirection: "row",
 		flexWrap: "wrap",
-		justifyContent: "center",
+
 		gap: theme.getSpacing(1),
 	},
 }));

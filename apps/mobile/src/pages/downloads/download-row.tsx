@@ -1,6 +1,6 @@
 import type { Download } from "@reelhand/models/downloads";
 import { useRuntime } from "@reelhand/state/runtime-context";
-import { describeDownloadContent, getDownloadName } from "@reelhand/ui/describe-download";
+import { getDownloadName } from "@reelhand/ui/describe-download";
 import { dequal } from "dequal";
 import { memo, type ReactElement } from "react";
 import { createJobPauseAction, openDownloadMenu } from "../../actions/downloads/download-menu";
@@ -15,7 +15,6 @@ const DownloadRowContent = ({ download }: { download: Download }): ReactElement 
 	return (
 		<Row
 			title={getDownloadName(download)}
-			subtitle={describeDownloadContent(download)}
 			leading={<Poster title={download.title} isThumbnail />}
 			controls={
 				download.queuedJob && <IconButton {...createJobPauseAction(runtime, download.queuedJob)} />

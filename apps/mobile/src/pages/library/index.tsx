@@ -1,16 +1,15 @@
 import { toggleItem } from "@reelhand/models/collections";
 import { type LibraryView, searchEntries } from "@reelhand/models/library-view";
-import { MANAGER_TYPES } from "@reelhand/models/service";
-import { getTitleKey, getTitleKind, TITLE_KINDS, type TitleKind } from "@reelhand/models/title";
+import { getTitleKey, type TitleKind } from "@reelhand/models/title";
 import {
 	storedLibraryKind,
 	storedLibraryViews,
+	useLibraryKind,
 	useLibraryListing,
 } from "@reelhand/state/library/view";
 import { getOldestUpdateTime } from "@reelhand/state/query/status";
 import { useRuntime } from "@reelhand/state/runtime-context";
-import { useServices } from "@reelhand/state/settings/store";
-import { useStoredValue, writeStoredValue } from "@reelhand/state/storage/stored-value";
+import { writeStoredValue } from "@reelhand/state/storage/stored-value";
 import {
 	CloseIcon,
 	GridIcon,
@@ -156,12 +155,7 @@ const LibraryBrowser = ({ kind, kinds }: { kind: TitleKind; kinds: TitleKind[] }
 
 export const LibraryPage = (): ReactElement => {
 	const { t } = useTranslation();
-	const managers = useServices(MANAGER_TYPES);
-	const storedKind = useStoredValue(storedLibraryKind);
-	const kinds = TITLE_KINDS.filter((kind) =>
-		managers.some((manager) => getTitleKind(manager) === kind),
-	);
-	const kind = kinds.includes(storedKind) ? storedKind : kinds[0];
+	const { kind, kinds } = useLibraryKind();
 	return kind ? (
 		<LibraryBrowser key={kind} kind={kind} kinds={kinds} />
 	) : (

@@ -1,7 +1,7 @@
 import {
+	changeSortKey,
 	LIBRARY_SORT_KEYS,
 	LIBRARY_STATUS_FILTERS,
-	type LibrarySortKey,
 	type LibraryView,
 } from "@reelhand/models/library-view";
 import type { TitleKind } from "@reelhand/models/title";
@@ -24,12 +24,7 @@ type Props = {
 export const LibraryViewControls = ({ kind, view, tagLabels, onChange }: Props): ReactElement => {
 	const { t } = useTranslation();
 	const managers = useManagers(kind);
-	// Choosing the current sort key again reverses the order.
-	const selectSortKey = (sortKey: LibrarySortKey): void =>
-		onChange({
-			sortKey,
-			isDescending: sortKey === view.sortKey ? !view.isDescending : sortKey !== "title",
-		});
+
 	return (
 		<PillRow>
 			<SelectPill
@@ -37,7 +32,7 @@ export const LibraryViewControls = ({ kind, view, tagLabels, onChange }: Props):
 				icon={view.isDescending ? DescendingIcon : AscendingIcon}
 				options={createOptions(LIBRARY_SORT_KEYS, (key) => t(`library.sort.${key}`))}
 				selectedValue={view.sortKey}
-				onSelect={selectSortKey}
+				onSelect={(sortKey) => onChange(changeSortKey(view, sortKey))}
 			/>
 			<SelectPill
 				label={t("common.filter")}

@@ -24,7 +24,7 @@ import { Screen } from "../../components/screen";
 import { FormBody } from "../../components/screen/form-body";
 import { openConfirmation } from "../../components/sheet/confirmation";
 import { SegmentedControl } from "../../primitives/segmented-control";
-import { HStack, VStack } from "../../primitives/stack";
+import { HStack } from "../../primitives/stack";
 import { NotFoundPage } from "../not-found";
 import { AdvancedFields } from "./advanced-fields";
 import { useServiceEditor } from "./use-service-editor";
@@ -122,12 +122,13 @@ const ServiceForm = ({
 				<AdvancedFields control={control} />
 				{testResult && <TestResultBanner result={testResult} type={type} />}
 				<HStack>
-					<VStack isFlexible>
-						<Button label={t("services.form.test")} variant="secondary" onPress={testService} />
-					</VStack>
-					<VStack isFlexible>
-						<Button label={t("common.save")} onPress={saveAndLeave} />
-					</VStack>
+					<Button
+						label={t("services.form.test")}
+						variant="secondary"
+						isFlexible
+						onPress={testService}
+					/>
+					<Button label={t("common.save")} isFlexible onPress={saveAndLeave} />
 				</HStack>
 				{service && (
 					<Button

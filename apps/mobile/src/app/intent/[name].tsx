@@ -1,0 +1,1 @@
+export { IntentPage as default } from "../../pages/intent";
