@@ -1,6 +1,7 @@
 import { startApp } from "../apps/mobile/src/start";
 import { loadBrowserFonts } from "./fonts";
 import { createFakeBilling } from "./ports/billing";
+import { createBrowserCompanions } from "./ports/browser-companions";
 import { browserFiles, createBrowserPorts, createLocalStore } from "./ports/browser-ports";
 import { deriveWebPbkdf2Key } from "./ports/web-pbkdf2";
 import { prepareDevInstall } from "./seed";
@@ -12,6 +13,7 @@ loadBrowserFonts();
 prepareDevInstall(ports, devStore);
 startApp({
 	...ports,
+	...createBrowserCompanions(devStore),
 	billing: createFakeBilling(devStore),
 	pbkdf2: deriveWebPbkdf2Key,
 	files: browserFiles,

@@ -25,6 +25,8 @@ export const FAKE_SERVICES: Record<FakeServiceName, { type: ServiceType; name: s
 
 /** Loopback ports for `npm run dev`. They avoid the products' real ports. */
 export const DEV_PORTS = {
+	phone: 8081,
+	tv: 8082,
 	radarr: 17878,
 	radarr4k: 17879,
 	sonarr: 18989,

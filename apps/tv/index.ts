@@ -1,0 +1,4 @@
+import { createDevicePorts } from "@reelhand/device/ports";
+import { startTvApp } from "./src/start";
+
+startTvApp(createDevicePorts());

@@ -1,0 +1,1 @@
+export { RailLayout as default } from "../../layouts/rail-layout";
