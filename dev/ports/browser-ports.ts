@@ -1,7 +1,5 @@
 import { fetchTransport } from "@reelhand/api/http/transport";
-import { deviceCipher } from "@reelhand/device/cipher";
-import { createMmkvStore } from "@reelhand/device/mmkv-store";
-import { observeForeground, observeNetwork } from "@reelhand/device/observers";
+import { createPortablePorts } from "@reelhand/device/portable-ports";
 import type { KeyValueStore, PosterStore, StatePorts } from "@reelhand/state/ports";
 import { getDocumentAsync } from "expo-document-picker";
 import type { FileAccess } from "../../apps/mobile/src/ports";
@@ -33,16 +31,11 @@ const browserPosterStore: PosterStore = {
 	removeAll: (serviceId) => void caches.delete(serviceId),
 };
 
-/** Uses the device's own ports wherever they work in a browser. */
 export const createBrowserPorts = (): StatePorts => ({
+	...createPortablePorts(),
 	transport: fetchTransport,
-	cipher: deviceCipher,
-	settingsStore: createMmkvStore("settings"),
-	cacheStore: createMmkvStore("cache"),
 	secretStore: createLocalStore("secure-store"),
 	posterStore: browserPosterStore,
-	observeNetwork,
-	observeForeground,
 });
 
 export const browserFiles: FileAccess = {

@@ -127,7 +127,12 @@ const MODE_HANDLERS: Record<string, ModeHandler> = {
 		);
 		return file && sizeBytes > 0
 			? createJobResponse(
-					state.addJob({ name: file.name.replace(/\.nzb$/, ""), category: cat, sizeBytes }).id,
+					state.addJob({
+						name: file.name.replace(/\.nzb$/, ""),
+						hasMissingArticles: file.text.includes(".missing<"),
+						category: cat,
+						sizeBytes,
+					}).id,
 				)
 			: NO_JOBS;
 	},
@@ -156,6 +161,10 @@ export const createSabnzbdApp = (state: FakeSabnzbd): FakeApp =>
 				return context.json({ version: FAKE_SABNZBD_VERSION });
 			}
 			if (apikey !== state.apiKey) {
+				state.warnings.push({
+					text: apikey ? "API key incorrect" : "API key missing",
+					loggedAt: Date.now(),
+				});
 				return context.html(apikey ? "API Key Incorrect" : "API Key Required", 403);
 			}
 			const handleCall = MODE_HANDLERS[`${mode}/${name}`] ?? MODE_HANDLERS[mode];

@@ -20,6 +20,7 @@ export type FakeJob = {
 	sizeBytes: number;
 	remainingBytes: number;
 	isPaused: boolean;
+	hasMissingArticles?: boolean;
 };
 
 export type FakeHistoryEntry = FakeJob & { status: string; updatedAt: number };
@@ -93,7 +94,7 @@ export class FakeSabnzbd {
 		if (activeJob) {
 			activeJob.remainingBytes -= Math.round((this.bytesPerSecond * elapsedMs) / SECOND_MS);
 			if (activeJob.remainingBytes <= 0) {
-				this.moveToHistory(activeJob, "Verifying");
+				this.moveToHistory(activeJob, activeJob.hasMissingArticles ? "Failed" : "Verifying");
 			}
 		}
 	}

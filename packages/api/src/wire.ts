@@ -6,6 +6,9 @@ import { ServiceError } from "@reelhand/models/service-error";
 
 export type WireRecord = Record<string, unknown>;
 
+/** The servers' largest number type has 64 bits. Anything larger would overflow when scaled. */
+const MAX_WIRE_NUMBER = 2 ** 64;
+
 const EMPTY_RECORD: WireRecord = Object.freeze({});
 
 const isRecord = (value: unknown): value is WireRecord =>
@@ -19,7 +22,7 @@ export const readString = (value: unknown): string | null =>
 /** Also accepts a numeric string, which SABnzbd and Unraid send. */
 export const readNumber = (value: unknown): number | null => {
 	const number = typeof value === "string" && value.trim() !== "" ? Number(value) : value;
-	return typeof number === "number" && Number.isFinite(number) ? number : null;
+	return typeof number === "number" && Math.abs(number) <= MAX_WIRE_NUMBER ? number : null;
 };
 
 /** Reads a number for which the servers use 0 to mean unknown, such as an id, a year or a runtime. */

@@ -32,6 +32,8 @@ export type Billing = {
 export type StatePorts = {
 	transport: Transport;
 	cipher: Cipher;
+	/** Returns a random UUID. */
+	generateId: () => string;
 	settingsStore: KeyValueStore;
 	secretStore: KeyValueStore;
 	cacheStore: EnumerableStore;

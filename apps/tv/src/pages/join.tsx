@@ -5,6 +5,7 @@ import { getSyncErrorKind, joinSyncGroup } from "@reelhand/state/sync/membership
 import { describeFieldError } from "@reelhand/ui/describe-error";
 import { SyncIcon } from "@reelhand/ui/icons";
 import { CORNER_RADIUS, FONT_FAMILY } from "@reelhand/ui/tokens";
+import { type SyncMembership, syncMembershipSchema } from "@reelhand/vault/sync-code";
 import Constants from "expo-constants";
 import { type ReactElement, useState } from "react";
 import { type Control, useController, useForm } from "react-hook-form";

@@ -10,8 +10,11 @@ import { addHeaders } from "./api-request";
 import { createProxyHeaders, type Endpoint, sendToAddress } from "./endpoint";
 import { findResponseError } from "./response-errors";
 
-/** How long a working plain-HTTP address waits for the HTTPS address to answer. */
-const HTTPS_GRACE_PERIOD_MS = 500;
+/** How long the first working address waits for a preferable one to answer. */
+const GRACE_PERIOD_MS = 500;
+
+/** `isConfirmed` is false if a proxy answered the probe in the service's place. */
+type ProbeResult = { url: string; isConfirmed: boolean };
 
 /**
  * A proxy answers a probe without credentials itself. That is accepted only if the user configured
@@ -27,24 +30,24 @@ const isExpectedProxyChallenge = ({ service, secrets }: Endpoint, error: Service
 	return secrets.headers.length > 0 && hasErrorKind(error, "proxyDenied", "authentication");
 };
 
-/** Resolves to `baseUrl` if it answers as the service. Over plain HTTP the probe carries no secret. */
+/** Rejects unless `url` answers as the service. Over plain HTTP the probe carries no secret. */
 const probeAddress = async (
 	endpoint: Endpoint,
-	baseUrl: string,
+	url: string,
 	signal: AbortSignal,
-): Promise<string> => {
+): Promise<ProbeResult> => {
 	const { protocol, secrets } = endpoint;
 	const request = addHeaders(
 		protocol.probeRequest,
-		isHttpsUrl(baseUrl) ? createProxyHeaders(secrets) : {},
+		isHttpsUrl(url) ? createProxyHeaders(secrets) : {},
 	);
-	const response = await sendToAddress(endpoint, baseUrl, request, signal);
+	const response = await sendToAddress(endpoint, url, request, signal);
 	if (protocol.isProbeResponse(response)) {
-		return baseUrl;
+		return { url, isConfirmed: true };
 	}
-	const error = findResponseError(response, baseUrl, protocol);
+	const error = findResponseError(response, url, protocol);
 	if (error && isExpectedProxyChallenge(endpoint, error)) {
-		return baseUrl;
+		return { url, isConfirmed: false };
 	}
 	const explainsFailure =
 		isConnectionError(error) ||
@@ -52,30 +55,39 @@ const probeAddress = async (
 	throw explainsFailure ? error : new ServiceError("unverifiedAddress");
 };
 
-/** Probes the service's addresses concurrently and returns a working one, preferring HTTPS. */
-export const selectAddress = async (endpoint: Endpoint): Promise<string> => {
-	const { baseUrl, alternateUrl } = endpoint.service;
-	// TLS authenticates the server, so a sole HTTPS address needs no probe.
-	if (isHttpsUrl(baseUrl) && !alternateUrl) {
-		return baseUrl;
-	}
-	const controller = new AbortController();
-	const urls = getServiceUrls(endpoint.service);
-	const probes = urls.map((url) => probeAddress(endpoint, url, controller.signal));
-	const httpsProbe = probes[urls.findIndex(isHttpsUrl)];
+/** Rejects with the error of an address that answered, which says more than one that did not. */
+const waitForFirstSuccess = async (probes: Promise<ProbeResult>[]): Promise<ProbeResult> => {
 	try {
-		const firstUrl = await Promise.any(probes);
-		if (!httpsProbe || isHttpsUrl(firstUrl)) {
-			return firstUrl;
-		}
-		const fallback = new Promise<string>((resolve) =>
-			setTimeout(() => resolve(firstUrl), HTTPS_GRACE_PERIOD_MS),
-		);
-		return await Promise.race([httpsProbe.catch(() => firstUrl), fallback]);
+		return await Promise.any(probes);
 	} catch {
-		// An address that answered explains the failure better than one that did not.
 		const errors = await Promise.all(probes.map((probe) => probe.catch(convertToServiceError)));
 		throw errors.find((error) => !hasErrorKind(error, "unreachable", "timeout")) ?? errors[0];
+	}
+};
+
+/** Probes the service's addresses concurrently and returns a working one, preferring a confirmed HTTPS address. */
+export const selectAddress = async (endpoint: Endpoint): Promise<string> => {
+	const urls = getServiceUrls(endpoint.service);
+	const hasHttpsUrl = urls.some(isHttpsUrl);
+	// TLS authenticates the server, so a sole HTTPS address needs no probe.
+	if (hasHttpsUrl && urls.length === 1) {
+		return endpoint.service.baseUrl;
+	}
+	const isPreferred = ({ url, isConfirmed }: ProbeResult): boolean =>
+		isConfirmed && isHttpsUrl(url) === hasHttpsUrl;
+	const controller = new AbortController();
+	const probes = urls.map((url) => probeAddress(endpoint, url, controller.signal));
+	try {
+		const first = await waitForFirstSuccess(probes);
+		const otherProbe = probes.find((_, index) => urls[index] !== first.url);
+		if (isPreferred(first) || !otherProbe) {
+			return first.url;
+		}
+		const gracePeriod = new Promise<ProbeResult>((resolve) =>
+			setTimeout(() => resolve(first), GRACE_PERIOD_MS),
+		);
+		const other = await Promise.race([otherProbe.catch(() => first), gracePeriod]);
+		return isPreferred(other) ? other.url : first.url;
 	} finally {
 		controller.abort();
 	}

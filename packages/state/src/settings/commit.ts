@@ -6,7 +6,6 @@ import {
 } from "@reelhand/models/settings";
 import { applyEdits, type EditContext } from "@reelhand/models/settings-merge";
 import { atom } from "jotai";
-import { generateId } from "../ids";
 import { invalidateQueries, removeServiceQueries } from "../query/cache-access";
 import type { Runtime } from "../runtime";
 import { removeServiceHealth } from "../services/health";
@@ -54,7 +53,7 @@ export const commitSettings = (runtime: Runtime, { records, secrets }: PortableS
 
 export const createEditContext = (runtime: Runtime): EditContext => ({
 	now: Date.now(),
-	editId: generateId(runtime),
+	editId: runtime.ports.generateId(),
 });
 
 export const commitLocalSettings = (runtime: Runtime, settings: PortableSettings): void => {

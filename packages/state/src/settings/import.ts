@@ -1,7 +1,6 @@
 import { EMPTY_SECRETS, type Service } from "@reelhand/models/service";
 import { type PortableSettings, resolveSettings } from "@reelhand/models/settings";
 import { importRecords } from "@reelhand/models/settings-merge";
-import { generateId } from "../ids";
 import type { Runtime } from "../runtime";
 import { readStoredValue } from "../storage/stored-value";
 import { commitLocalSettings, createEditContext } from "./commit";
@@ -15,7 +14,7 @@ export const importSettings = (runtime: Runtime, backup: PortableSettings): Serv
 		if (record.kind !== "service" || !record.value) {
 			return record;
 		}
-		const secretsRef = generateId(runtime);
+		const secretsRef = runtime.ports.generateId();
 		secrets[secretsRef] = backup.secrets[record.value.secretsRef] ?? EMPTY_SECRETS;
 		return { ...record, value: { ...record.value, secretsRef } };
 	});

@@ -3,7 +3,6 @@ import { isDefined } from "@reelhand/models/collections";
 import { filterServices } from "@reelhand/models/service";
 import type { Settings, SettingsEdit } from "@reelhand/models/settings";
 import { getManagerType, type TitleKind } from "@reelhand/models/title";
-import { generateId } from "../ids";
 import type { Runtime } from "../runtime";
 import { editSettings } from "./commit";
 import { getSettings } from "./store";
@@ -14,7 +13,7 @@ export const savePreset = (
 	draft: Omit<AddPreset, "id"> & { id?: string },
 	isDefault: boolean,
 ): AddPreset => {
-	const preset = { ...draft, id: draft.id ?? generateId(runtime) };
+	const preset = { ...draft, id: draft.id ?? runtime.ports.generateId() };
 	const wasDefault = getSettings(runtime).defaultPresets[preset.serviceId]?.id === preset.id;
 	const edits: SettingsEdit[] = [{ kind: "preset", id: preset.id, value: preset }];
 	if (isDefault !== wasDefault) {

@@ -1,7 +1,6 @@
 import type { Service } from "@reelhand/models/service";
 import type { ServiceDraft } from "@reelhand/models/service-form";
 import type { SettingsEdit } from "@reelhand/models/settings";
-import { generateId } from "../ids";
 import type { Runtime } from "../runtime";
 import { editSettings } from "./commit";
 import { getSettings } from "./store";
@@ -10,9 +9,9 @@ import { getSettings } from "./store";
 export const saveService = (
 	runtime: Runtime,
 	{ secrets, ...fields }: ServiceDraft,
-	serviceId = generateId(runtime),
+	serviceId = runtime.ports.generateId(),
 ): Service => {
-	const service = { ...fields, id: serviceId, secretsRef: generateId(runtime) };
+	const service = { ...fields, id: serviceId, secretsRef: runtime.ports.generateId() };
 	editSettings(runtime, [{ kind: "service", id: serviceId, value: service }], {
 		[service.secretsRef]: secrets,
 	});

@@ -1,0 +1,24 @@
+import { execFileSync } from "node:child_process";
+import { DATABASE_URL } from "./environment";
+
+const OPTIONAL_SUITES = {
+	DATABASE_URL: "PostgreSQL",
+	SABNZBD_URL: "real SABnzbd",
+	REPLIES_DIRECTORY: "recorded reply and schema",
+	KTLINT_COMMAND: "Kotlin syntax",
+};
+
+export default () => {
+	const requiredVariables = process.env.REQUIRED_TEST_VARIABLES?.split(" ") ?? [];
+	for (const [variable, suiteName] of Object.entries(OPTIONAL_SUITES).filter(
+		([name]) => !process.env[name],
+	)) {
+		if (requiredVariables.includes(variable)) {
+			throw new Error(`${variable} is required but is not set`);
+		}
+		console.log(`Skipping the ${suiteName} tests: ${variable} is not set.`);
+	}
+	if (DATABASE_URL) {
+		execFileSync("npm", ["run", "migrate", "--workspace", "server"]);
+	}
+};

@@ -1,0 +1,3 @@
+import { startDevSyncServer } from "../../dev/servers/sync";
+
+console.log((await startDevSyncServer()).url);
