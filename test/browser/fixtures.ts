@@ -1,8 +1,9 @@
-import { type BrowserContext, test as baseTest, expect } from "@playwright/test";
+import { test as baseTest, expect } from "@playwright/test";
 import type { FakeServiceName } from "../../dev/logins";
-import type { DevSeed } from "../../dev/seed";
 import { type FakeStack, type FakeStackOptions, startFakeStack } from "../../dev/servers/stack";
+import { getServiceUrlsByName, seedBrowser } from "../support/seed-browser";
 import { startStaticSite } from "../support/static-site";
+import { startSyncProcess } from "../support/sync-server";
 
 type TestFixtures = {
 	/** The fake servers that the app starts out connected to. */
@@ -11,15 +12,9 @@ type TestFixtures = {
 	storeAccount: string;
 	stackOptions: FakeStackOptions;
 	stack: FakeStack;
+	/** On PostgreSQL if DATABASE_URL is set. */
+	syncServer: Awaited<ReturnType<typeof startSyncProcess>>;
 };
-
-export const seedBrowser = (context: BrowserContext, seed: DevSeed) =>
-	context.addInitScript((value) => {
-		globalThis.reelhandDevSeed = value;
-	}, seed);
-
-export const getServiceUrlsByName = (stack: FakeStack, names: readonly FakeServiceName[]) =>
-	Object.fromEntries(names.map((name) => [name, stack[name].url]));
 
 // Chromium itself logs every failed request, and many tests fail requests on purpose.
 const NETWORK_MESSAGE_PATTERN = /Failed to load resource|blocked by CORS policy/;
@@ -43,6 +38,12 @@ export const test = baseTest.extend<TestFixtures, { previewUrl: string }>({
 		const stack = await startFakeStack(stackOptions);
 		await provide(stack);
 		await stack.close();
+	},
+	// biome-ignore lint/correctness/noEmptyPattern: Playwright reads dependencies from this pattern
+	syncServer: async ({}, provide) => {
+		const server = await startSyncProcess();
+		await provide(server);
+		await server.close();
 	},
 	// Every test also checks that the console stays clean.
 	page: async ({ page, context, stack, connectedServices, hasPresets, storeAccount }, provide) => {

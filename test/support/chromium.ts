@@ -22,3 +22,5 @@ export const getLaunchOptions = () => ({
 });
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+export const TV_VIEWPORT = { width: 1920, height: 1080 };

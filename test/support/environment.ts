@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
@@ -8,3 +9,9 @@ export const REPLIES_DIRECTORY = process.env.REPLIES_DIRECTORY ?? "";
 export const PROPERTY_TEST_OPTIONS = { seed: 20_270_108, numRuns: 300 };
 
 export const readRecording = (name: string) => readFileSync(join(REPLIES_DIRECTORY, name), "utf8");
+
+export const migrateTestDatabase = () => {
+	if (DATABASE_URL) {
+		execFileSync("npm", ["run", "migrate", "--workspace", "server"], { stdio: "pipe" });
+	}
+};

@@ -1,5 +1,4 @@
-import { execFileSync } from "node:child_process";
-import { DATABASE_URL } from "./environment";
+import { migrateTestDatabase } from "./environment";
 
 const OPTIONAL_SUITES = {
 	DATABASE_URL: "PostgreSQL",
@@ -18,7 +17,5 @@ export default () => {
 		}
 		console.log(`Skipping the ${suiteName} tests: ${variable} is not set.`);
 	}
-	if (DATABASE_URL) {
-		execFileSync("npm", ["run", "migrate", "--workspace", "server"]);
-	}
+	migrateTestDatabase();
 };

@@ -4,15 +4,20 @@ import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
 
-export const showSuccess = (message: string): void => {
-	Toast.show({ type: "success", text1: message, visibilityTime: 3 * SECOND_MS });
+const TOAST_DURATIONS_MS = { success: 3 * SECOND_MS, error: 8 * SECOND_MS };
+
+export const showToast = (type: keyof typeof TOAST_DURATIONS_MS, message: string): void => {
+	Toast.show({ type, text1: message, visibilityTime: TOAST_DURATIONS_MS[type] });
 	AccessibilityInfo.announceForAccessibility(message);
+};
+
+export const showSuccess = (message: string): void => {
+	showToast("success", message);
 	void notificationAsync(NotificationFeedbackType.Success);
 };
 
 export const showError = (message: string): void => {
-	Toast.show({ type: "error", text1: message, visibilityTime: 8 * SECOND_MS });
-	AccessibilityInfo.announceForAccessibility(message);
+	showToast("error", message);
 	void notificationAsync(NotificationFeedbackType.Error);
 };
 

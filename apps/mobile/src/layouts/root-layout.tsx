@@ -7,7 +7,7 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect, useLayoutEffect } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { UnistylesRuntime, useUnistyles } from "react-native-unistyles";
-import { showError } from "../actions/feedback";
+import { showToast } from "../actions/feedback";
 import { ScreenBoundary } from "../components/screen/boundary";
 import { SheetHost } from "../components/sheet/sheet-host";
 import { ToastHost } from "../components/toast-host";
@@ -30,7 +30,7 @@ const AppEffects = (): ReactElement => {
 	const settingsProblem = useSettingsProblem();
 	useEffect(() => {
 		if (settingsProblem) {
-			showError(t(`settings.problem.${settingsProblem}`));
+			showToast("error", t(`settings.problem.${settingsProblem}`));
 		}
 	}, [settingsProblem]);
 	return <StatusBar style={theme.name === "dark" ? "light" : "dark"} />;

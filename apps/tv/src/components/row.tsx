@@ -20,7 +20,7 @@ type Props = {
 /** Every row takes focus, which is how a remote scrolls. A row with a `title` opens its Details. */
 export const Row = ({ name, detail, title, status, percent }: Props): ReactElement => (
 	<Focusable
-		role={title ? "link" : "group"}
+		role={title ? "button" : "group"}
 		onPress={() => title && router.push(getTitlePath(title))}
 	>
 		{(isFocused) => (

@@ -18,7 +18,7 @@ export const TitleTile = ({
 	title: TitleSummary;
 	detail?: string | false;
 }): ReactElement => (
-	<Focusable role="link" onPress={() => router.push(getTitlePath(title))} style={styles.tile}>
+	<Focusable onPress={() => router.push(getTitlePath(title))} style={styles.tile}>
 		{(isFocused) => (
 			<>
 				<View style={[styles.ring, isFocused && styles.focusedRing]}>

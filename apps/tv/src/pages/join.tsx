@@ -15,6 +15,8 @@ import { Button } from "../components/button";
 import { Text } from "../primitives/text";
 import { COLORS, OVERSCAN_MARGIN, scaleSize } from "../theme";
 
+const DEFAULT_SERVER_URL: string = Constants.expoConfig?.extra?.syncServerUrl;
+
 type FieldProps = { control: Control<SyncMembership>; name: keyof SyncMembership; label: string };
 
 const Field = ({ control, name, label }: FieldProps): ReactElement => {
@@ -51,7 +53,7 @@ export const JoinPage = (): ReactElement => {
 		handleSubmit,
 		formState: { isSubmitting },
 	} = useForm({
-		defaultValues: { code: "", serverUrl: Constants.expoConfig?.extra?.syncServerUrl },
+		defaultValues: { code: "", serverUrl: DEFAULT_SERVER_URL },
 		resolver: yupResolver(syncMembershipSchema),
 	});
 	const joinGroup = handleSubmit((membership) =>
