@@ -1,7 +1,1 @@
-const { getDefaultConfig } = require("expo/metro-config");
-const appConfig = require("../apps/mobile/metro.config");
-
-const config = getDefaultConfig(__dirname);
-config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
-
-module.exports = config;
+module.exports = require("../metro.shared.cjs").createMetroConfig(__dirname);

@@ -1,10 +1,1 @@
-const { getDefaultConfig } = require("expo/metro-config");
-
-const config = getDefaultConfig(__dirname);
-
-// Inline requires defer each module until its first use, so a launch runs only the first screen's code.
-config.transformer.getTransformOptions = async () => ({
-	transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
-module.exports = config;
+module.exports = require("../../metro.shared.cjs").createMetroConfig(__dirname);

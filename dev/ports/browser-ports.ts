@@ -11,22 +11,27 @@ export const createLocalStore = (namespace: string): KeyValueStore => ({
 	remove: (key) => localStorage.removeItem(`${namespace}:${key}`),
 });
 
-const convertToDataUri = (blob: Blob): Promise<string> =>
-	new Promise((resolve) => {
-		const reader = new FileReader();
-		reader.onload = () => resolve(String(reader.result));
-		reader.readAsDataURL(blob);
-	});
+const posterUrls = new Map<string, string>();
+
+const registerPoster = (key: string, blob: Blob): string => {
+	const url = URL.createObjectURL(blob);
+	posterUrls.set(key, url);
+	return url;
+};
 
 const browserPosterStore: PosterStore = {
 	find: async (serviceId, name) => {
-		const response = await caches.match(`/${name}`, { cacheName: serviceId });
-		return response && convertToDataUri(await response.blob());
+		const key = `/${serviceId}/${name}`;
+		const response = posterUrls.has(key)
+			? undefined
+			: await caches.match(key, { cacheName: serviceId });
+		return response ? registerPoster(key, await response.blob()) : posterUrls.get(key);
 	},
 	save: async (serviceId, name, bytes) => {
+		const key = `/${serviceId}/${name}`;
 		const blob = new Blob([bytes], { type: "image/jpeg" });
-		await (await caches.open(serviceId)).put(`/${name}`, new Response(blob));
-		return convertToDataUri(blob);
+		await (await caches.open(serviceId)).put(key, new Response(blob));
+		return registerPoster(key, blob);
 	},
 	removeAll: (serviceId) => void caches.delete(serviceId),
 };
@@ -52,7 +57,7 @@ export const browserFiles: FileAccess = {
 	exportFile: async (name, text) => {
 		Object.assign(document.createElement("a"), {
 			download: name,
-			href: await convertToDataUri(new Blob([text])),
+			href: URL.createObjectURL(new Blob([text])),
 		}).click();
 	},
 };

@@ -5,7 +5,7 @@ import type { KeyValueStore } from "@reelhand/state/ports";
 
 const SEEN_ALERTS_KEY = "seen-alerts";
 
-export type LocalPush = Push & { raiseNewAlerts: (snapshot: Snapshot) => void };
+type LocalPush = Push & { raiseNewAlerts: (snapshot: Snapshot) => void };
 
 /** Raises each of a snapshot's alerts once. Downloads in the first snapshot are old and are skipped. */
 export const createLocalPush = (

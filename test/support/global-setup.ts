@@ -4,7 +4,6 @@ const OPTIONAL_SUITES = {
 	DATABASE_URL: "PostgreSQL",
 	SABNZBD_URL: "real SABnzbd",
 	REPLIES_DIRECTORY: "recorded reply and schema",
-	KTLINT_COMMAND: "Kotlin syntax",
 };
 
 export default () => {

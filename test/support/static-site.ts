@@ -1,10 +1,8 @@
 import { join } from "node:path";
-import { fileURLToPath } from "node:url";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
 import { type FakeEnv, startFakeServer } from "../../dev/servers/fake-server";
-
-export const REPOSITORY_ROOT = fileURLToPath(new URL("../..", import.meta.url));
+import { REPOSITORY_ROOT } from "./source-files";
 
 /** Serves an exported single-page app from `directory`, relative to the repository. */
 export const startStaticSite = (directory: string) => {

@@ -4,7 +4,7 @@ import { once } from "node:events";
 import { join } from "node:path";
 import { requireItem } from "../../dev/servers/random";
 import { DATABASE_URL } from "./environment";
-import { REPOSITORY_ROOT } from "./static-site";
+import { REPOSITORY_ROOT } from "./source-files";
 
 /** A client for one new group, at the HTTP level. */
 export const createBlobClient = (

@@ -4,7 +4,7 @@ import { getUtcMidnight } from "../catalog/catalog";
 import { formatInstant } from "../clock-format";
 import type { FakeApp, FakeContext, FakeEnv } from "../fake-server";
 import { createPageResponse, createReferenceFields, isFlagSet } from "./http";
-import { type FakeManager, isEpisodeMissing } from "./state";
+import { type FakeManager, isEpisodeMissing, memoizeByRevision } from "./state";
 import {
 	createEpisodeResource,
 	createLibraryResource,
@@ -20,10 +20,10 @@ type MonitoredItem = {
 	releaseTimes: number[];
 	isMissing: boolean;
 	file: FakeFile | null;
-	createResource: () => object;
+	createResource: (context: FakeContext) => object;
 };
 
-const listMonitoredItems = (manager: FakeManager, context: FakeContext): MonitoredItem[] =>
+const listMonitoredItems = (manager: FakeManager): MonitoredItem[] =>
 	[...manager.titles.values()]
 		.filter((title) => title.monitored)
 		.flatMap((title): MonitoredItem[] => {
@@ -43,7 +43,7 @@ const listMonitoredItems = (manager: FakeManager, context: FakeContext): Monitor
 					releaseTimes: [episode.airsAt],
 					isMissing: isEpisodeMissing(episode),
 					file: episode.file,
-					createResource: () => ({
+					createResource: (context) => ({
 						...createEpisodeResource(title, episode),
 						series: isFlagSet(context, "includeSeries")
 							? createTitleResource(manager, title.catalog, title)
@@ -53,6 +53,9 @@ const listMonitoredItems = (manager: FakeManager, context: FakeContext): Monitor
 		});
 
 export const createActivityRoutes = (manager: FakeManager): FakeApp => {
+	const listMissing = memoizeByRevision(manager, () =>
+		listMonitoredItems(manager).filter((item) => item.isMissing),
+	);
 	const listEvents = (): FakeHistoryEvent[] =>
 		[...manager.history].sort((first, second) => second.occurredAt - first.occurredAt);
 	const createEventResource = (
@@ -84,26 +87,22 @@ export const createActivityRoutes = (manager: FakeManager): FakeApp => {
 			);
 		})
 		.get("/wanted/missing", (context) =>
-			createPageResponse(
-				context,
-				listMonitoredItems(manager, context).filter((item) => item.isMissing),
-				(item) => item.createResource(),
-			),
+			createPageResponse(context, listMissing(), (item) => item.createResource(context)),
 		)
 		.get("/wanted/cutoff", (context) =>
 			createPageResponse(
 				context,
-				listMonitoredItems(manager, context).filter((item) => isBelowCutoff(item.file)),
-				(item) => item.createResource(),
+				listMonitoredItems(manager).filter((item) => isBelowCutoff(item.file)),
+				(item) => item.createResource(context),
 			),
 		)
 		.get("/calendar", (context) => {
 			const { start = formatInstant(getUtcMidnight(0)), end = formatInstant(getUtcMidnight(2)) } =
 				context.req.query();
 			const [startTime, endTime] = [Date.parse(start), Date.parse(end)];
-			const items = listMonitoredItems(manager, context).filter((item) =>
+			const items = listMonitoredItems(manager).filter((item) =>
 				item.releaseTimes.some((time) => time >= startTime && time <= endTime),
 			);
-			return context.json(items.map((item) => item.createResource()));
+			return context.json(items.map((item) => item.createResource(context)));
 		});
 };

@@ -4,7 +4,7 @@ import { createPosterResponse } from "../catalog/posters";
 import type { FakeApp, FakeContext, FakeEnv } from "../fake-server";
 import { runAutomaticSearch } from "./downloads";
 import { requireFound } from "./http";
-import { FAKE_QUALITY_PROFILES, type FakeManager } from "./state";
+import { FAKE_QUALITY_PROFILES, type FakeManager, memoizeByRevision } from "./state";
 import { createLibraryResource, createTitleResource } from "./title-resources";
 import type { FakeTitle, FakeTitleSettings } from "./types";
 
@@ -122,7 +122,10 @@ export const createLibraryRoutes = (manager: FakeManager): FakeApp => {
 			null,
 			2,
 		);
-	let compressedLibrary = { revision: -1, body: new Uint8Array() };
+	const getCompressedLibrary = memoizeByRevision(
+		manager,
+		() => new Uint8Array(gzipSync(serializeTitles(), { level: 1 })),
+	);
 	const getTitle = (context: FakeContext): FakeTitle =>
 		requireFound(manager.titles.get(Number(context.req.param("id"))));
 
@@ -136,13 +139,7 @@ export const createLibraryRoutes = (manager: FakeManager): FakeApp => {
 		if (!context.req.header("Accept-Encoding")?.includes("gzip")) {
 			return context.body(serializeTitles());
 		}
-		if (compressedLibrary.revision !== manager.revision) {
-			compressedLibrary = {
-				revision: manager.revision,
-				body: new Uint8Array(gzipSync(serializeTitles(), { level: 1 })),
-			};
-		}
-		return context.body(compressedLibrary.body, 200, { "Content-Encoding": "gzip" });
+		return context.body(getCompressedLibrary(), 200, { "Content-Encoding": "gzip" });
 	};
 
 	return new Hono<FakeEnv>()

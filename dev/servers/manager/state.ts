@@ -62,7 +62,7 @@ export class FakeManager {
 	downloads: FakeDownload[] = [];
 	healthChecks: { source: string; type: string; message: string; wikiUrl: string }[] = [];
 	startedAt = Date.now() - 3 * DAY_MS;
-	/** Increments on every change, and invalidates the serialized library. */
+	/** Increments on every change. */
 	revision = 0;
 	#lastTitleId = 0;
 	#lastRecordId = 0;
@@ -144,6 +144,20 @@ export class FakeManager {
 		});
 	}
 }
+
+/** Returns a getter that runs `computeValue` again only after the manager's state has changed. */
+export const memoizeByRevision = <Value>(
+	manager: FakeManager,
+	computeValue: () => Value,
+): (() => Value) => {
+	let cached: { revision: number; value: Value } | undefined;
+	return () => {
+		if (cached?.revision !== manager.revision) {
+			cached = { revision: manager.revision, value: computeValue() };
+		}
+		return cached.value;
+	};
+};
 
 export const isMovieAvailable = (title: FakeTitle): boolean =>
 	title.minimumAvailability === "announced" || title.catalog.releasedAt <= Date.now();

@@ -23,7 +23,7 @@ export type FakeJob = {
 	hasMissingArticles?: boolean;
 };
 
-export type FakeHistoryEntry = FakeJob & { status: string; updatedAt: number };
+type FakeHistoryEntry = FakeJob & { status: string; updatedAt: number };
 
 export class FakeSabnzbd {
 	apiKey: string = FAKE_API_KEYS.sabnzbd;

@@ -17,7 +17,7 @@ export type ListPage = {
 	rows: unknown[];
 };
 
-export type PagedSource = { fetchPage: (pageNumber: number) => Promise<ListPage>; idField: string };
+type PagedSource = { fetchPage: (pageNumber: number) => Promise<ListPage>; idField: string };
 
 const fetchLaterPages = async (source: PagedSource, pageCount: number): Promise<ListPage[]> => {
 	const limitConcurrency = pLimit(PAGE_CONCURRENCY);

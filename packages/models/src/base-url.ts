@@ -3,8 +3,7 @@ const MAX_URL_LENGTH = 2000;
 export type BaseUrlError =
 	"urlRequired" | "urlScheme" | "urlInvalid" | "urlCredentials" | "urlQuery";
 
-export type BaseUrlResult =
-	{ url: string; error?: undefined } | { url?: undefined; error: BaseUrlError };
+type BaseUrlResult = { url: string; error?: undefined } | { url?: undefined; error: BaseUrlError };
 
 /** Normalizes typed input to `scheme://host[:port][/path]` without a trailing slash. */
 export const parseBaseUrl = (input: string): BaseUrlResult => {

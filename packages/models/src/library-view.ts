@@ -5,7 +5,7 @@ import { getFileStatus, type LibraryEntry, type LibraryItem, mergeLibraries } fr
 import { createSearchMatcher } from "./search-text";
 
 export const LIBRARY_SORT_KEYS = ["title", "added", "year", "size", "rating"] as const;
-export type LibrarySortKey = (typeof LIBRARY_SORT_KEYS)[number];
+type LibrarySortKey = (typeof LIBRARY_SORT_KEYS)[number];
 
 export const LIBRARY_STATUS_FILTERS = [
 	"all",

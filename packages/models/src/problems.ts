@@ -13,7 +13,7 @@ import {
 	type UnraidNotification,
 } from "./unraid";
 
-export type UnraidReport = {
+type UnraidReport = {
 	service: Service;
 	array?: UnraidArray;
 	faults?: ArrayFaults;
@@ -21,7 +21,7 @@ export type UnraidReport = {
 	notifications?: UnraidNotification[];
 };
 
-export type ProblemSources = {
+type ProblemSources = {
 	services: { service: Service; status: ServiceStatus }[];
 	servers: UnraidReport[];
 	healthChecks: { service: Service; checks: HealthCheck[] }[];

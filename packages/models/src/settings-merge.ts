@@ -78,7 +78,7 @@ export const importRecords = (
 	return [...recordsByKey.values()];
 };
 
-export type ImportChange = { record: SettingsRecord; isNew: boolean };
+type ImportChange = { record: SettingsRecord; isNew: boolean };
 
 const getComparableValue = (record: SettingsRecord, settings: PortableSettings): unknown =>
 	record.kind === "service" && record.value

@@ -23,7 +23,7 @@ export type Command<Result = unknown> = {
 	pendingKey?: string;
 };
 
-export type WriteAccess = "allowed" | "locked" | "offline";
+type WriteAccess = "allowed" | "locked" | "offline";
 
 const pendingKeysAtom = atom<string[]>([]);
 

@@ -51,8 +51,8 @@ const loadOwnedPoster = async (
 	});
 };
 
-/** Returns a URI that needs no credentials, or undefined while there is no artwork. */
-export const usePosterUri = (title: TitleSummary | undefined): string | undefined => {
+/** Returns a URI that needs no credentials, undefined while it loads, or null if there is no artwork. */
+export const usePosterUri = (title: TitleSummary | undefined): string | null | undefined => {
 	const runtime = useRuntime();
 	const { serviceId, remoteId, externalId, posterUrl } = title ?? {};
 	const copy = serviceId && remoteId ? { serviceId, remoteId } : undefined;
@@ -67,5 +67,5 @@ export const usePosterUri = (title: TitleSummary | undefined): string | undefine
 		},
 		runtime.queryClient,
 	);
-	return copy && !isError ? data : posterUrl;
+	return copy && !isError ? data : (posterUrl ?? null);
 };

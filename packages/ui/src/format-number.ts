@@ -18,8 +18,6 @@ const ratingFormat = new Intl.NumberFormat(undefined, {
 	maximumFractionDigits: 1,
 });
 
-export const formatInteger = (value: number): string => integerFormat.format(value);
-
 export const formatPercent = (percent: number): string =>
 	t("values.percent", { value: decimalFormat.format(percent) });
 

@@ -53,7 +53,6 @@ export { default as SettingsIcon } from "iconsax-react-nativejs/dist/esm/Setting
 export { default as PrivacyIcon } from "iconsax-react-nativejs/dist/esm/ShieldTick";
 export { default as SpeedIcon } from "iconsax-react-nativejs/dist/esm/Speedometer";
 export { default as StopIcon } from "iconsax-react-nativejs/dist/esm/Stop";
-export { default as TagIcon } from "iconsax-react-nativejs/dist/esm/Tag";
 export { default as SuccessIcon } from "iconsax-react-nativejs/dist/esm/TickCircle";
 export { default as SelectIcon } from "iconsax-react-nativejs/dist/esm/TickSquare";
 export { default as TimerIcon } from "iconsax-react-nativejs/dist/esm/TimerPause";

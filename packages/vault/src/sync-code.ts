@@ -9,7 +9,7 @@ const SECRET_BYTE_COUNT = 16;
 const CHECKSUM_BYTE_COUNT = 4;
 const CODE_LENGTH = 32;
 
-export type SyncKeys = { groupId: string; accessToken: string; encryptionKey: Uint8Array };
+type SyncKeys = { groupId: string; accessToken: string; encryptionKey: Uint8Array };
 
 const encodeSecret = (secret: Uint8Array): string =>
 	base32crockford.encode(

@@ -1,4 +1,4 @@
-export type VaultErrorKind =
+type VaultErrorKind =
 	"cannotDecrypt" | "unknownFormat" | "newerVersion" | "tooLarge" | "iterationCount";
 
 export class VaultError extends Error {

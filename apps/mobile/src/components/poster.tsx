@@ -27,9 +27,9 @@ const PosterArtwork = ({
 	isThumbnail: boolean;
 }): ReactElement => {
 	const uri = usePosterUri(title);
-	const [failedUri, setFailedUri] = useState<string>();
+	const [failedUri, setFailedUri] = useState<string | null | undefined>(null);
 	const KindGlyph = title.kind === "movie" ? MovieIcon : SeriesIcon;
-	if (uri && uri !== failedUri) {
+	if (uri !== null && uri !== failedUri) {
 		return (
 			<Image
 				source={uri}

@@ -2,10 +2,12 @@ import { useRuntime } from "@reelhand/state/runtime-context";
 import { writeStoredValue } from "@reelhand/state/storage/stored-value";
 import { TAB_ICONS, TAB_NAMES, type TabName } from "@reelhand/ui/tabs";
 import { BlurTargetView } from "expo-blur";
+import type { TabsDescriptor, TabsSlotRenderOptions } from "expo-router/ui";
 import { TabList, TabSlot, Tabs, TabTrigger, type TabTriggerSlotProps } from "expo-router/ui";
 import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Screen as NativeScreen } from "react-native-screens";
 import { StyleSheet } from "react-native-unistyles";
 import { runHandler } from "../actions/feedback";
 import { FrostedBackground } from "../primitives/frosted";
@@ -38,12 +40,27 @@ const TabBarButton = ({
 	);
 };
 
+/** Unlike the default renderer, this keeps a hidden tab's layout, so its lists keep their measurements. */
+const renderTabScreen = (
+	descriptor: TabsDescriptor,
+	{ isFocused, loaded }: TabsSlotRenderOptions,
+): ReactElement | null =>
+	loaded || isFocused ? (
+		<NativeScreen
+			enabled
+			activityState={isFocused ? 2 : 0}
+			style={{ position: "absolute", inset: 0 }}
+		>
+			{descriptor.render()}
+		</NativeScreen>
+	) : null;
+
 export const TabsLayout = (): ReactElement => {
 	const blurTarget = useRef<View>(null);
 	return (
 		<Tabs>
 			<BlurTargetView ref={blurTarget} style={FILL_STYLE}>
-				<TabSlot style={{ flexShrink: 1, height: "100%" }} />
+				<TabSlot renderFn={renderTabScreen} />
 			</BlurTargetView>
 			<View style={styles.bar}>
 				<FrostedBackground blurTarget={blurTarget} />

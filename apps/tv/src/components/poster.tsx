@@ -19,9 +19,7 @@ export const Poster = ({ title, width }: { title: TitleSummary; width: number })
 					{title.name}
 				</Text>
 			)}
-			{uri !== undefined && (
-				<Image source={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
-			)}
+			<Image source={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
 		</View>
 	);
 };

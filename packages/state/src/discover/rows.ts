@@ -20,7 +20,7 @@ import { createTitleLookupQuery } from "../titles/queries";
 
 const CHART_REFRESH_INTERVAL_MS = 6 * HOUR_MS;
 
-export type DiscoverRowId =
+type DiscoverRowId =
 	| "popularMovies"
 	| "trendingMovies"
 	| "recommendedMovies"

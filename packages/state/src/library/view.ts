@@ -43,7 +43,7 @@ export const useLibraryKind = (): { kind: TitleKind | undefined; kinds: TitleKin
 	return { kinds, kind: kinds.includes(storedKind) ? storedKind : kinds[0] };
 };
 
-export type LibraryListing = {
+type LibraryListing = {
 	view: LibraryView;
 	entries: LibraryEntry[];
 	tagLabels: string[];

@@ -69,7 +69,7 @@ export const createContainerLogsQuery = (
 	persistence: "none",
 });
 
-export type ContainerList = QueryResult<ContainerDetails[] | undefined> & { hasExtras: boolean };
+type ContainerList = QueryResult<ContainerDetails[] | undefined> & { hasExtras: boolean };
 
 /** Returns the containers, with the extra fields if the server's API has them and supplies them. */
 export const useContainers = (serviceId: string): ContainerList => {

@@ -26,7 +26,7 @@ export const testConnection = async (
 	}
 };
 
-export type UnacceptedCertificate = CertificatePin & { replacesPin: boolean };
+type UnacceptedCertificate = CertificatePin & { replacesPin: boolean };
 
 /**
  * Reads the certificates of the draft's HTTPS addresses and returns the first that the user must

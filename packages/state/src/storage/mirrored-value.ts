@@ -11,7 +11,7 @@ export type StorageProblem = "repaired" | "unreadable" | "newerVersion";
 
 export type TypeGuard<Value> = (value: unknown) => value is Value;
 
-export type ReadResult<Value> = { value: Value | undefined; problem: StorageProblem | null };
+type ReadResult<Value> = { value: Value | undefined; problem: StorageProblem | null };
 
 const wrapperSchema = yup.object({
 	formatVersion: yup.number().required(),

@@ -7,7 +7,7 @@ const HEADER_PATTERN = /^(\d+) (\d+) (\d+)\n/;
 const EVICTABLE_KEYS_KEY = "evictable-keys";
 const MAX_EVICTABLE_COUNT = 1000;
 
-export type CacheEntry = { value: unknown; fetchedAt: number };
+type CacheEntry = { value: unknown; fetchedAt: number };
 
 /** Server data saved between launches. An entry is a header line (version, fetch time, length) and JSON. */
 export class PersistentCache {

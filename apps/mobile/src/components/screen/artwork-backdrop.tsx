@@ -16,16 +16,16 @@ export const ArtworkBackdrop = ({ title }: { title: TitleSummary }): ReactElemen
 	const { background } = useUnistyles().theme.colors;
 	return (
 		<View aria-hidden style={styles.root}>
-			<View style={styles.artwork(getPlaceholderColor(title.externalId))}>
-				{uri !== undefined && (
-					<Image
-						source={uri}
-						blurRadius={BLUR_RADIUS}
-						accessibilityLabel=""
-						transition={300}
-						style={FILL_STYLE}
-					/>
-				)}
+			<View
+				style={styles.artwork(uri === null ? getPlaceholderColor(title.externalId) : undefined)}
+			>
+				<Image
+					source={uri}
+					blurRadius={BLUR_RADIUS}
+					accessibilityLabel=""
+					transition={300}
+					style={FILL_STYLE}
+				/>
 			</View>
 			<LinearGradient
 				colors={[`${background}00`, background]}

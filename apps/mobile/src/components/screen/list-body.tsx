@@ -1,11 +1,11 @@
 import { isAnyLoading, listUnavailable, type QueryStatus } from "@reelhand/state/query/status";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { useScrollReset } from "../../hooks/use-scroll-reset";
 import { Caption } from "../../primitives/text";
+import { VirtualList } from "../../primitives/virtual-list";
 import {
 	getGridColumnCount,
 	READABLE_WIDTH,
@@ -87,7 +87,7 @@ export const ListBody = <Item,>({
 		<MessageView {...emptyMessage} />
 	);
 	return (
-		<FlashList
+		<VirtualList
 			key={columnCount}
 			ref={listRef}
 			data={items}
@@ -98,9 +98,7 @@ export const ListBody = <Item,>({
 			onEndReached={onEndReached}
 			refreshControl={refreshControl}
 			keyboardDismissMode="on-drag"
-			keyboardShouldPersistTaps="handled"
 			tabIndex={0}
-			maintainVisibleContentPosition={{ disabled: true }}
 			contentContainerStyle={{
 				paddingHorizontal: isGrid
 					? SCREEN_PADDING - TILE_PADDING

@@ -1,12 +1,12 @@
 import { getTitleKey, type TitleSummary } from "@reelhand/models/title";
 import type { Discover } from "@reelhand/state/discover/rows";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SectionHeading } from "../../components/section";
 import { TitleTile } from "../../components/title-tile";
 import { useScrollReset } from "../../hooks/use-scroll-reset";
+import { VirtualList } from "../../primitives/virtual-list";
 import { getGridColumnCount, SCREEN_PADDING, TILE_PADDING } from "../../theme/layout";
 import { DiscoverTile } from "./discover-tile";
 
@@ -34,7 +34,7 @@ export const TitleCarousel = ({ titles, indexes, resetKey, ...heading }: Props):
 				<SectionHeading {...heading} />
 			</View>
 			{titles ? (
-				<FlashList
+				<VirtualList
 					ref={listRef}
 					horizontal
 					data={titles}
@@ -45,8 +45,6 @@ export const TitleCarousel = ({ titles, indexes, resetKey, ...heading }: Props):
 						</View>
 					)}
 					showsHorizontalScrollIndicator={false}
-					keyboardShouldPersistTaps="handled"
-					maintainVisibleContentPosition={{ disabled: true }}
 					contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING - TILE_PADDING }}
 				/>
 			) : (

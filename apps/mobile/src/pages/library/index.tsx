@@ -19,7 +19,7 @@ import {
 	SelectIcon,
 } from "@reelhand/ui/icons";
 import { router } from "expo-router";
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { IconAction } from "../../actions/action";
 import { runHandler } from "../../actions/feedback";
@@ -39,8 +39,7 @@ const LibraryBrowser = ({ kind, kinds }: { kind: TitleKind; kinds: TitleKind[] }
 	const runtime = useRuntime();
 	const { view, entries: allEntries, tagLabels, skippedCount, statuses } = useLibraryListing(kind);
 	const [searchText, setSearchText] = useState("");
-	const query = useDeferredValue(searchText);
-	const entries = useMemo(() => searchEntries(allEntries, query), [allEntries, query]);
+	const entries = searchEntries(allEntries, searchText);
 	/** Null outside selection mode. */
 	const [selectedIds, setSelectedIds] = useState<Set<number> | null>(null);
 
@@ -57,7 +56,7 @@ const LibraryBrowser = ({ kind, kinds }: { kind: TitleKind; kinds: TitleKind[] }
 	const isGrid = view.layout === "grid";
 	const EntryView = isGrid ? EntryTile : EntryRow;
 	const isFiltered =
-		query !== "" || view.status !== "all" || view.serviceId !== null || view.tagLabel !== null;
+		searchText !== "" || view.status !== "all" || view.serviceId !== null || view.tagLabel !== null;
 	const browseActions: IconAction[] = [
 		{ label: t("library.select"), icon: SelectIcon, onPress: () => setSelectedIds(new Set()) },
 		isGrid
