@@ -47,5 +47,6 @@ export const createFakeServiceDraft = (
 	baseUrl,
 	alternateUrl: null,
 	certificatePins: [],
+	proxyChallenges: [],
 	secrets: { ...EMPTY_SECRETS, apiKey: FAKE_API_KEYS[serviceName] },
 });

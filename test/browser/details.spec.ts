@@ -138,7 +138,7 @@ test.describe("a season", () => {
 
 	test("has one file deleted after a confirmation", async ({ page, stack }) => {
 		await pressButton(page, /^S01E01/);
-		await pressButton(page, "Delete file");
+		await pressButton(page, "Delete file only");
 		await pressButton(page, "Delete");
 		await expect(getButton(page, /^S01E01/)).toHaveText(/Missing/);
 		expect(getFirstEpisode(stack).file).toBeNull();

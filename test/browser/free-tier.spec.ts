@@ -26,7 +26,7 @@ const openSeason = (page: Page) => getLink(page, "Season 1").click();
 const LOCKED_SURFACES: Record<string, LockedSurface> = {
 	Details: {
 		path: "/movie/9000005",
-		controls: ["Monitor", "Search now", "Choose release", "Edit", "Delete file", "Delete"],
+		controls: ["Monitor", "Search now", "Choose release", "Edit", "Delete file only", "Delete"],
 	},
 	"a Discover tile": {
 		path: "/discover",

@@ -74,7 +74,7 @@ type ConnectionOptions = Partial<Service> & {
 	transport?: Transport;
 };
 
-export const createTestClient = (
+const createTestClient = (
 	serviceName: FakeServiceName,
 	baseUrl: string,
 	{ secrets, transport = fetchTransport, ...fields }: ConnectionOptions = {},

@@ -76,7 +76,7 @@ export const mapRows = <Item>(
 };
 
 /** Reduces each URL in server text to its host name, because indexer URLs contain API keys. */
-export const redactUrls = (text: string): string =>
+const redactUrls = (text: string): string =>
 	text.replace(/https?:\/\/[^\s\]"'<>]+/gi, (url) =>
 		URL.canParse(url) ? new URL(url).hostname : "",
 	);

@@ -39,10 +39,11 @@ export type ManagerOptions = { qualityProfiles: QualityProfile[]; rootFolders: R
 // A title's rootFolderPath may end in a separator that the root folder list omits.
 const trimTrailingSeparator = (path: string): string => path.replace(/[\\/]$/, "");
 
+export const isSamePath = (first: string, second: string): boolean =>
+	trimTrailingSeparator(first) === trimTrailingSeparator(second);
+
 export const findRootFolder = (rootFolders: RootFolder[], path: string): RootFolder | undefined =>
-	rootFolders.find(
-		(rootFolder) => trimTrailingSeparator(rootFolder.path) === trimTrailingSeparator(path),
-	);
+	rootFolders.find((rootFolder) => isSamePath(rootFolder.path, path));
 
 /** True if the server still has the quality profile and the root folder that `options` names. */
 export const areOptionsAvailable = (options: AddOptions, available: ManagerOptions): boolean =>

@@ -61,7 +61,8 @@ export type TitleEdit = {
 	moveFiles?: boolean;
 	minimumAvailability?: MinimumAvailability;
 	seriesType?: SeriesType;
-	tagIds?: number[];
+	addedTagIds?: number[];
+	removedTagIds?: number[];
 };
 
 export type FileStatus = "downloaded" | "missing" | "unreleased" | "unmonitored";
@@ -101,7 +102,9 @@ export const applyEditToItem = (item: LibraryItem, edit: TitleEdit): LibraryItem
 	...item,
 	monitored: edit.monitored ?? item.monitored,
 	qualityProfileId: edit.qualityProfileId ?? item.qualityProfileId,
-	tagIds: edit.tagIds ?? item.tagIds,
+	tagIds: [...new Set([...item.tagIds, ...(edit.addedTagIds ?? [])])].filter(
+		(id) => !edit.removedTagIds?.includes(id),
+	),
 });
 
 export const applyEditToCopy = (copy: TitleCopy, edit: TitleEdit): TitleCopy => ({

@@ -21,6 +21,7 @@ export const normalizeSearchText = (text: string): string =>
 	text
 		.normalize("NFKD")
 		.toLowerCase()
+		.replaceAll("&", "and")
 		.replace(IGNORED_PATTERN, "")
 		.replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
 		.replace(/\s+/g, " ")
@@ -28,6 +29,19 @@ export const normalizeSearchText = (text: string): string =>
 
 /** Returns a predicate that is true for normalized text containing every word of `query`. */
 export const createSearchMatcher = (query: string): ((normalizedText: string) => boolean) => {
-	const words = normalizeSearchText(query.replace(/[-.:/_]/g, " ")).split(" ");
-	return (normalizedText) => words.every((word) => normalizedText.includes(word));
+	// A hyphenated word matches both "spiderman" and "spider man".
+	const words = query
+		.split(/\s+/)
+		.map((word) => ({
+			joined: normalizeSearchText(word),
+			spaced: normalizeSearchText(word.replace(/[-.:/_]/g, " ")),
+		}))
+		.filter(({ joined }) => joined !== "");
+	if (words.length === 0) {
+		return () => query.trim() === "";
+	}
+	return (normalizedText) =>
+		words.every(
+			({ joined, spaced }) => normalizedText.includes(joined) || normalizedText.includes(spaced),
+		);
 };

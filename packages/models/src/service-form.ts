@@ -67,13 +67,5 @@ export const createServiceDraft = (
 	};
 	const origins = getServiceUrls(urls).map(getOrigin);
 	const certificatePins = allowSelfSigned ? pins.filter((pin) => origins.includes(pin.origin)) : [];
-	return { type, name, ...urls, certificatePins, secrets };
-};
-
-/** Returns the origins in `draft` to which the secrets of `service` have never been sent. */
-export const findNewOrigins = (service: Service, draft: ServiceDraft): string[] => {
-	const knownOrigins = getServiceUrls(service).map(getOrigin);
-	return getServiceUrls(draft)
-		.map(getOrigin)
-		.filter((origin) => !knownOrigins.includes(origin));
+	return { type, name, ...urls, certificatePins, proxyChallenges: [], secrets };
 };

@@ -17,6 +17,9 @@ export type CertificatePin = {
 	fingerprint: string;
 };
 
+/** How the proxy at a plain-HTTP origin refused a request without credentials when the user set it up. */
+export type ProxyChallenge = { origin: string; signature: string };
+
 export type Service = {
 	id: string;
 	type: ServiceType;
@@ -27,6 +30,7 @@ export type Service = {
 	/** Secure-store key of the service's `ServiceSecrets`. Changed secrets get a new key. */
 	secretsRef: string;
 	certificatePins: CertificatePin[];
+	proxyChallenges: ProxyChallenge[];
 };
 
 export type SecretHeader = { name: string; value: string };

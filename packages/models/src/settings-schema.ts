@@ -35,6 +35,7 @@ const serviceSchema: yup.ObjectSchema<Service> = yup.object({
 	certificatePins: yup
 		.array(yup.object({ origin: textSchema, fingerprint: textSchema }))
 		.required(),
+	proxyChallenges: yup.array(yup.object({ origin: textSchema, signature: textSchema })).required(),
 });
 
 export const secretsSchema: yup.ObjectSchema<ServiceSecrets> = yup.object({

@@ -17,6 +17,7 @@ export type Command<Result = unknown> = {
 	/** Shown before `send` runs and rolled back if it fails. */
 	optimisticUpdates?: QueryUpdate[];
 	getResultUpdates?(result: Result): QueryUpdate[];
+	onFailed?: (runtime: Runtime, error: ServiceError) => void;
 	/** Names of the service's queries to refetch after `send`. */
 	invalidatedQueries?: string[];
 	/** Listed in `pendingKeysAtom` until `send` and the refetches have finished. */
@@ -49,6 +50,7 @@ const sendCommand = async <Result>(
 		}
 		const error = convertToServiceError(cause);
 		recordServiceError(runtime, command.serviceId, error);
+		command.onFailed?.(runtime, error);
 		return error;
 	}
 };
@@ -94,10 +96,10 @@ export const useWriteAccess = (serviceIds: string[] | undefined): WriteAccess =>
 	if (!serviceIds) {
 		return "allowed";
 	}
-	const areAllOffline =
-		serviceIds.length > 0 &&
-		serviceIds.every((id) => findServiceHealth(healthList, id).status === "offline");
-	if (!isOnline || areAllOffline) {
+	const areAllOffline = serviceIds.every(
+		(id) => findServiceHealth(healthList, id).status === "offline",
+	);
+	if (serviceIds.length > 0 && (!isOnline || areAllOffline)) {
 		return "offline";
 	}
 	return unlocked ? "allowed" : "locked";

@@ -1,7 +1,7 @@
 import { fetchPosterBytes } from "@reelhand/api/manager/library";
-import { ServiceError } from "@reelhand/models/service-error";
+import { hasErrorKind, ServiceError } from "@reelhand/models/service-error";
 import type { CopyRef, TitleSummary } from "@reelhand/models/title";
-import { MINUTE_MS } from "@reelhand/models/units";
+import { MINUTE_MS, SECOND_MS } from "@reelhand/models/units";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import pLimit from "p-limit";
 import { isOnlineAtom, memoizePerRuntime, type Runtime } from "./runtime";
@@ -11,7 +11,7 @@ import { findServiceHealth, storedHealth } from "./services/health";
 import { readStoredValue } from "./storage/stored-value";
 
 // Leaves connections free for data requests to the same host.
-const DOWNLOAD_CONCURRENCY = 4;
+const DOWNLOAD_CONCURRENCY = 3;
 
 const getDownloadQueues = memoizePerRuntime(() => new Map<string, ReturnType<typeof pLimit>>());
 
@@ -64,6 +64,10 @@ export const usePosterUri = (title: TitleSummary | undefined): string | null | u
 				: skipToken,
 			staleTime: Number.POSITIVE_INFINITY,
 			gcTime: MINUTE_MS,
+			// A manager downloads a new title's poster in the seconds after the add.
+			retry: (failureCount, error) =>
+				failureCount < 1 && !posterUrl && hasErrorKind(error, "notFound"),
+			retryDelay: 3 * SECOND_MS,
 		},
 		runtime.queryClient,
 	);

@@ -7,11 +7,8 @@ import { describeServiceError } from "@reelhand/ui/describe-error";
 import type { IconAction } from "./action";
 import { showError, showSuccess } from "./feedback";
 
-export const describeCommandError = (
-	runtime: Runtime,
-	serviceId: string,
-	error: ServiceError,
-): string => describeServiceError(error, getServiceName(getSettings(runtime), serviceId));
+const describeCommandError = (runtime: Runtime, serviceId: string, error: ServiceError): string =>
+	describeServiceError(error, getServiceName(getSettings(runtime), serviceId));
 
 /** Runs `commands` concurrently and reports the outcome. Resolves to true if all succeeded. */
 export const submitCommands = async (

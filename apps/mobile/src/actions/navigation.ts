@@ -3,7 +3,7 @@ import { getTitlePath, type TitleSummary } from "@reelhand/models/title";
 import type { Runtime } from "@reelhand/state/runtime";
 import { findReachableUrl } from "@reelhand/state/services/clients";
 import { t } from "@reelhand/translations";
-import { AddIcon, ExternalIcon, InfoIcon } from "@reelhand/ui/icons";
+import { AddIcon, ExternalIcon, MovieIcon, SeriesIcon } from "@reelhand/ui/icons";
 import { router } from "expo-router";
 import { openBrowserAsync } from "expo-web-browser";
 import { atom, getDefaultStore } from "jotai";
@@ -20,7 +20,7 @@ export const openTitle = (title: TitleSummary): void => {
 
 export const createDetailsAction = (title: TitleSummary): IconAction => ({
 	label: t("details.title"),
-	icon: InfoIcon,
+	icon: title.kind === "movie" ? MovieIcon : SeriesIcon,
 	onPress: () => openTitle(title),
 });
 

@@ -4,7 +4,8 @@ import { getManagerType, type TitleSummary } from "@reelhand/models/title";
 import { createLibraryIndexQuery } from "@reelhand/state/library/queries";
 import { readCompositeQuery } from "@reelhand/state/query/cache-access";
 import type { Runtime } from "@reelhand/state/runtime";
-import { getSettings } from "@reelhand/state/settings/store";
+import { getServiceName, getSettings } from "@reelhand/state/settings/store";
+import { joinFacts } from "@reelhand/ui/format-number";
 import { openMenu } from "../components/sheet/menu";
 import { createTitleHeader } from "../components/sheet/store";
 import { createAddAction } from "./add/add-sheet";
@@ -24,7 +25,10 @@ export const openTitleMenu = (
 	);
 	const otherManagers = managers.filter(({ id }) => !owners?.some((item) => item.serviceId === id));
 	const actions = entry && createLibraryActions(runtime, entry);
-	openMenu(createTitleHeader(title), [
+	// A filtered library passes only some copies, so the menu names the servers that it acts on.
+	const serviceNames =
+		entry?.map((item) => getServiceName(getSettings(runtime), item.serviceId)) ?? [];
+	openMenu({ ...createTitleHeader(title), subtitle: joinFacts(title.year, ...serviceNames) }, [
 		...otherManagers.map((service) => createQuickAddAction(runtime, title, service)),
 		(!entry || otherManagers.length > 0) && createAddAction(title, otherManagers),
 		entry?.some((item) => item.monitored) ? actions?.unmonitor : actions?.monitor,

@@ -12,10 +12,12 @@ import { TextInput, type TextInputProps, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { Icon } from "./icon";
 
-/** The text input for this part of the tree. A sheet supplies one that moves it above the keyboard. */
-export const InputComponentContext = createContext<ComponentType<TextInputProps>>(TextInput);
+type NativeInputProps = TextInputProps & { ref?: (input: unknown) => void };
 
-export type InputProps = TextInputProps & {
+/** The text input for this part of the tree. A sheet supplies one that moves it above the keyboard. */
+export const InputComponentContext = createContext<ComponentType<NativeInputProps>>(TextInput);
+
+export type InputProps = NativeInputProps & {
 	label: string;
 	hasError?: boolean;
 	icon?: IconComponent;

@@ -7,7 +7,7 @@ import { Platform } from "react-native";
 const NO_POSITION_TRACKING = { disabled: true };
 
 export const VirtualList = <Item,>(
-	props: FlashListProps<Item> & { ref: Ref<FlashListRef<Item>> },
+	props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement => {
 	// A browser gives a hidden screen no layout. FlashList would measure its rows as empty and mount them all.
 	const hasLayout = use(ScreenVisibilityContext) || Platform.OS !== "web";

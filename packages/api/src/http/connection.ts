@@ -1,9 +1,10 @@
 import type { Service } from "@reelhand/models/service";
-import { listSecretValues } from "@reelhand/models/service";
+import { listSecretValues, type ProxyChallenge } from "@reelhand/models/service";
 import { hasErrorKind, isConnectionError, ServiceError } from "@reelhand/models/service-error";
 import { SECOND_MS } from "@reelhand/models/units";
 import { type ApiRequest, addHeaders } from "./api-request";
 import { createProxyHeaders, type Endpoint, sendToAddress } from "./endpoint";
+import { readProxyChallenges } from "./probe";
 import { findResponseError } from "./response-errors";
 import { selectAddress } from "./select-address";
 import type { HttpResponse } from "./send-request";
@@ -49,6 +50,10 @@ export class ServiceClient {
 		};
 	}
 
+	readProxyChallenges(): Promise<ProxyChallenge[]> {
+		return readProxyChallenges(this.#endpoint);
+	}
+
 	/** Makes the next request select an address again. */
 	resetAddress(): void {
 		this.#address = undefined;
@@ -87,7 +92,7 @@ export class ServiceClient {
 		);
 		try {
 			const response = await sendToAddress(this.#endpoint, baseUrl, authorizedRequest, signal);
-			const error = findResponseError(response, baseUrl, protocol);
+			const error = findResponseError(response, baseUrl, protocol, request.timeoutKind);
 			if (error) {
 				throw this.#redactSecrets(error);
 			}

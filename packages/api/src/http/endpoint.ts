@@ -27,6 +27,9 @@ export const createProxyHeaders = ({
 	return proxyHeaders;
 };
 
+export const hasProxyCredentials = (secrets: ServiceSecrets): boolean =>
+	Object.keys(createProxyHeaders(secrets)).length > 0;
+
 /** Sends `request` to `baseUrl` with exactly the credentials that `request` already carries. */
 export const sendToAddress = async (
 	{ transport, service }: Endpoint,

@@ -1,4 +1,6 @@
+import { yieldToEventLoop } from "@reelhand/models/delay";
 import { ServiceError } from "@reelhand/models/service-error";
+import { KIBIBYTE } from "@reelhand/models/units";
 import {
 	type CertificateInfo,
 	fetchTransport,
@@ -27,7 +29,26 @@ export type PinnedHttpClient = {
 	cancelRequest: (requestId: number) => Promise<void>;
 };
 
+const CHUNK_BYTE_COUNT = 512 * KIBIBYTE;
+
 let lastRequestId = 0;
+
+/** Decoding a whole library in one task would freeze the screen. */
+const streamInChunks = (bytes: Uint8Array): ReadableStream<Uint8Array> => {
+	let offset = 0;
+	return new ReadableStream({
+		pull: async (controller) => {
+			if (offset > 0) {
+				await yieldToEventLoop();
+			}
+			controller.enqueue(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT));
+			offset += CHUNK_BYTE_COUNT;
+			if (offset >= bytes.length) {
+				controller.close();
+			}
+		},
+	});
+};
 
 const sendPinnedRequest = async (
 	client: PinnedHttpClient,
@@ -46,16 +67,10 @@ const sendPinnedRequest = async (
 	if ("failure" in result) {
 		throw new ServiceError(result.failure);
 	}
-	const responseBody = await client.takeResponseBody(request.id);
 	return {
 		status: result.status,
 		headers: new Headers(result.headers),
-		body: new ReadableStream({
-			start: (controller) => {
-				controller.enqueue(responseBody);
-				controller.close();
-			},
-		}),
+		body: streamInChunks(await client.takeResponseBody(request.id)),
 	};
 };
 

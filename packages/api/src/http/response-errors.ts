@@ -1,9 +1,21 @@
 import { getOrigin } from "@reelhand/models/base-url";
 import { ServiceError } from "@reelhand/models/service-error";
 import type { ServiceProtocol } from "./protocol";
-import type { HttpResponse } from "./send-request";
+import type { HttpResponse, TimeoutKind } from "./send-request";
 
-const GATEWAY_STATUSES = [502, 503, 504, 521, 522, 523, 530];
+// The codes above 520 are Cloudflare's.
+const GATEWAY_TIMEOUT_STATUSES = [504, 524];
+const GATEWAY_STATUSES = [502, 503, 521, 522, 523, 530, ...GATEWAY_TIMEOUT_STATUSES];
+
+/** A proxy can give up on a slow call while the service is healthy, so only a status call proves it unreachable. */
+const createGatewayError = (status: number, timeoutKind: TimeoutKind): ServiceError => {
+	if (timeoutKind === "status") {
+		return new ServiceError("unreachable");
+	}
+	return new ServiceError(
+		GATEWAY_TIMEOUT_STATUSES.includes(status) ? "longTimeout" : "interrupted",
+	);
+};
 
 const isRedirect = ({ status }: HttpResponse): boolean =>
 	status === 0 || (status >= 300 && status < 400);
@@ -21,7 +33,10 @@ const createRedirectError = (response: HttpResponse, baseUrl: string): ServiceEr
 		: new ServiceError("redirect", origin);
 };
 
-const findGenericError = ({ status, text }: HttpResponse): ServiceError | undefined => {
+const findGenericError = (
+	{ status, text }: HttpResponse,
+	timeoutKind: TimeoutKind,
+): ServiceError | undefined => {
 	if (status === 401) {
 		return new ServiceError("authentication");
 	}
@@ -29,7 +44,7 @@ const findGenericError = ({ status, text }: HttpResponse): ServiceError | undefi
 		return new ServiceError("proxyDenied");
 	}
 	if (GATEWAY_STATUSES.includes(status)) {
-		return new ServiceError("unreachable");
+		return createGatewayError(status, timeoutKind);
 	}
 	if (status >= 500) {
 		return new ServiceError("serverError", `HTTP ${status}`);
@@ -48,6 +63,7 @@ export const findResponseError = (
 	response: HttpResponse,
 	baseUrl: string,
 	protocol: ServiceProtocol,
+	timeoutKind: TimeoutKind = "status",
 ): ServiceError | undefined => {
 	if (isRedirect(response)) {
 		return createRedirectError(response, baseUrl);
@@ -58,5 +74,5 @@ export const findResponseError = (
 	) {
 		return new ServiceError("basicAuthRequired");
 	}
-	return protocol.findError(response) ?? findGenericError(response);
+	return protocol.findError(response) ?? findGenericError(response, timeoutKind);
 };

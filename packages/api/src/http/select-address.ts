@@ -1,62 +1,15 @@
 import { isHttpsUrl } from "@reelhand/models/base-url";
+import { waitForDelay } from "@reelhand/models/delay";
 import { getServiceUrls } from "@reelhand/models/service";
-import {
-	convertToServiceError,
-	hasErrorKind,
-	isConnectionError,
-	ServiceError,
-} from "@reelhand/models/service-error";
-import { addHeaders } from "./api-request";
-import { createProxyHeaders, type Endpoint, sendToAddress } from "./endpoint";
-import { findResponseError } from "./response-errors";
+import { convertToServiceError, hasErrorKind } from "@reelhand/models/service-error";
+import type { Endpoint } from "./endpoint";
+import { verifyAddress } from "./probe";
 
-/** How long the first working address waits for a preferable one to answer. */
-const GRACE_PERIOD_MS = 500;
-
-/** `isConfirmed` is false if a proxy answered the probe in the service's place. */
-type ProbeResult = { url: string; isConfirmed: boolean };
-
-/**
- * A proxy answers a probe without credentials itself. That is accepted only if the user configured
- * that kind of credential and the service has no HTTPS address to use instead.
- */
-const isExpectedProxyChallenge = ({ service, secrets }: Endpoint, error: ServiceError): boolean => {
-	if (getServiceUrls(service).some(isHttpsUrl)) {
-		return false;
-	}
-	if (error.kind === "basicAuthRequired") {
-		return secrets.basicUser !== "";
-	}
-	return secrets.headers.length > 0 && hasErrorKind(error, "proxyDenied", "authentication");
-};
-
-/** Rejects unless `url` answers as the service. Over plain HTTP the probe carries no secret. */
-const probeAddress = async (
-	endpoint: Endpoint,
-	url: string,
-	signal: AbortSignal,
-): Promise<ProbeResult> => {
-	const { protocol, secrets } = endpoint;
-	const request = addHeaders(
-		protocol.probeRequest,
-		isHttpsUrl(url) ? createProxyHeaders(secrets) : {},
-	);
-	const response = await sendToAddress(endpoint, url, request, signal);
-	if (protocol.isProbeResponse(response)) {
-		return { url, isConfirmed: true };
-	}
-	const error = findResponseError(response, url, protocol);
-	if (error && isExpectedProxyChallenge(endpoint, error)) {
-		return { url, isConfirmed: false };
-	}
-	const explainsFailure =
-		isConnectionError(error) ||
-		hasErrorKind(error, "basicAuthRequired", "proxyDenied", "serverError");
-	throw explainsFailure ? error : new ServiceError("unverifiedAddress");
-};
+/** How long a working plain-HTTP address waits for the HTTPS address to answer. */
+const HTTPS_GRACE_PERIOD_MS = 500;
 
 /** Rejects with the error of an address that answered, which says more than one that did not. */
-const waitForFirstSuccess = async (probes: Promise<ProbeResult>[]): Promise<ProbeResult> => {
+const waitForFirstSuccess = async (probes: Promise<string>[]): Promise<string> => {
 	try {
 		return await Promise.any(probes);
 	} catch {
@@ -65,29 +18,26 @@ const waitForFirstSuccess = async (probes: Promise<ProbeResult>[]): Promise<Prob
 	}
 };
 
-/** Probes the service's addresses concurrently and returns a working one, preferring a confirmed HTTPS address. */
+/** Probes the service's addresses concurrently and returns a working one, preferring HTTPS. */
 export const selectAddress = async (endpoint: Endpoint): Promise<string> => {
-	const urls = getServiceUrls(endpoint.service);
-	const hasHttpsUrl = urls.some(isHttpsUrl);
+	const { baseUrl, alternateUrl } = endpoint.service;
 	// TLS authenticates the server, so a sole HTTPS address needs no probe.
-	if (hasHttpsUrl && urls.length === 1) {
-		return endpoint.service.baseUrl;
+	if (isHttpsUrl(baseUrl) && !alternateUrl) {
+		return baseUrl;
 	}
-	const isPreferred = ({ url, isConfirmed }: ProbeResult): boolean =>
-		isConfirmed && isHttpsUrl(url) === hasHttpsUrl;
 	const controller = new AbortController();
-	const probes = urls.map((url) => probeAddress(endpoint, url, controller.signal));
+	const urls = getServiceUrls(endpoint.service);
+	const probes = urls.map((url) => verifyAddress(endpoint, url, controller.signal));
+	const httpsProbe = probes[urls.findIndex(isHttpsUrl)];
 	try {
-		const first = await waitForFirstSuccess(probes);
-		const otherProbe = probes.find((_, index) => urls[index] !== first.url);
-		if (isPreferred(first) || !otherProbe) {
-			return first.url;
+		const firstUrl = await waitForFirstSuccess(probes);
+		if (!httpsProbe || isHttpsUrl(firstUrl)) {
+			return firstUrl;
 		}
-		const gracePeriod = new Promise<ProbeResult>((resolve) =>
-			setTimeout(() => resolve(first), GRACE_PERIOD_MS),
-		);
-		const other = await Promise.race([otherProbe.catch(() => first), gracePeriod]);
-		return isPreferred(other) ? other.url : first.url;
+		return await Promise.race([
+			httpsProbe.catch(() => firstUrl),
+			waitForDelay(HTTPS_GRACE_PERIOD_MS).then(() => firstUrl),
+		]);
 	} finally {
 		controller.abort();
 	}

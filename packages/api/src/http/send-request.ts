@@ -15,7 +15,7 @@ export type TimeoutKind = keyof typeof TIMEOUTS_MS;
 
 // A library of 50,000 movies is about 250 MB. No other response comes near 32 MB.
 const MAX_LIBRARY_BYTES = 400 * MEBIBYTE;
-export const MAX_RESPONSE_BYTES = 32 * MEBIBYTE;
+const MAX_RESPONSE_BYTES = 32 * MEBIBYTE;
 
 export type RequestOptions = { timeoutKind: TimeoutKind; signal?: AbortSignal; isBinary?: boolean };
 
@@ -55,6 +55,10 @@ const readBody = async (
 	return { text, bytes: concatenateBytes(chunks) };
 };
 
+// On iOS, a read from a body whose connection has already failed never settles by itself.
+const rejectOnAbort = (signal: AbortSignal): Promise<never> =>
+	new Promise((_, reject) => signal.addEventListener("abort", reject, { once: true }));
+
 /** Sends `request` once, within the timeout and size limit of its kind. Rejects with a `ServiceError`. */
 export const sendHttpRequest = async (
 	transport: Transport,
@@ -70,24 +74,23 @@ export const sendHttpRequest = async (
 		return {
 			status: response.status,
 			headers: response.headers,
-			...(await readBody(response, options)),
+			...(await Promise.race([readBody(response, options), rejectOnAbort(signal)])),
 		};
 	} catch (error) {
-		const hasTimedOut = controller.signal.aborted;
-		// Closes the socket if the body is only partly read.
-		controller.abort();
 		if (error instanceof ServiceError) {
 			throw error;
 		}
 		if (options.signal?.aborted) {
 			throw new ServiceError("cancelled");
 		}
-		if (hasTimedOut) {
+		if (controller.signal.aborted) {
 			throw new ServiceError(options.timeoutKind === "status" ? "timeout" : "longTimeout");
 		}
 		// The platform's error is dropped because its message can quote header values.
 		throw new ServiceError(response ? "interrupted" : "unreachable");
 	} finally {
 		clearTimeout(timer);
+		// Releases the abort listeners, and closes the socket if the body is only partly read.
+		controller.abort();
 	}
 };

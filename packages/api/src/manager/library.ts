@@ -1,22 +1,34 @@
 import type { AddOptions } from "@reelhand/models/add-options";
 import type { RowList } from "@reelhand/models/collections";
+import { concatenateRowLists } from "@reelhand/models/collections";
+import { yieldToEventLoop } from "@reelhand/models/delay";
 import type { LibraryItem, TitleCopy, TitleEdit } from "@reelhand/models/library";
 import { hasErrorKind, ServiceError } from "@reelhand/models/service-error";
 import { getTitleKind, type TitleSummary } from "@reelhand/models/title";
 import type { ReadConnection, WriteConnection } from "../http/connection";
-import { mapRows, readRecord, requireValue } from "../wire";
+import { mapRows, readRecord, requireArray, requireValue } from "../wire";
 import { getManagerConfig } from "./config";
 import { fetchManagerJson, getManagerPath, sendManagerWrite } from "./requests";
 import { mapLibraryItem, mapTitleCopy } from "./title-mapping";
+
+const MAPPING_BATCH_SIZE = 2000;
 
 export const fetchLibrary = async (connection: ReadConnection): Promise<RowList<LibraryItem>> => {
 	const { service } = connection;
 	const kind = getTitleKind(service);
 	// Without this flag Radarr reads the metadata of every cover file from disk.
 	const query = kind === "movie" ? { excludeLocalCovers: true } : undefined;
-	return mapRows(await fetchManagerJson(connection, kind, query, "library"), (row) =>
-		mapLibraryItem(service, row),
-	);
+	const rows = requireArray(await fetchManagerJson(connection, kind, query, "library"));
+	const batches: RowList<LibraryItem>[] = [];
+	for (let offset = 0; offset < rows.length; offset += MAPPING_BATCH_SIZE) {
+		await yieldToEventLoop();
+		batches.push(
+			mapRows(rows.slice(offset, offset + MAPPING_BATCH_SIZE), (row) =>
+				mapLibraryItem(service, row),
+			),
+		);
+	}
+	return concatenateRowLists(batches);
 };
 
 /** Resolves to null if the title is not in this server's library. */
@@ -25,7 +37,12 @@ export const fetchTitleCopy = async (
 	externalId: number,
 ): Promise<TitleCopy | null> => {
 	const { kind, externalIdField } = getManagerConfig(connection.service);
-	const rows = await fetchManagerJson(connection, kind, { [externalIdField]: externalId });
+	const rows = await fetchManagerJson(
+		connection,
+		kind,
+		{ [externalIdField]: externalId },
+		"lookup",
+	);
 	return (
 		mapRows(rows, (row) => mapTitleCopy(connection.service, row)).items.find(
 			(copy) => copy.item.externalId === externalId,
@@ -92,13 +109,17 @@ export const editTitles = async (
 	edit: TitleEdit,
 ): Promise<void> => {
 	const { kind, idsField } = getManagerConfig(connection.service);
-	const { tagIds, ...fields } = edit;
-	const json = {
-		[idsField]: remoteIds,
-		...fields,
-		...(tagIds && { tags: tagIds, applyTags: "replace" }),
-	};
-	await sendManagerWrite(connection, "PUT", `${kind}/editor`, { json });
+	const { addedTagIds, removedTagIds, ...fields } = edit;
+	// One request can add tags or remove them, but not both.
+	const bodies = [
+		{ ...fields, ...(addedTagIds && { tags: addedTagIds, applyTags: "add" }) },
+		{ ...(removedTagIds && { tags: removedTagIds, applyTags: "remove" }) },
+	];
+	for (const body of bodies.filter((changes) => Object.keys(changes).length > 0)) {
+		await sendManagerWrite(connection, "PUT", `${kind}/editor`, {
+			json: { [idsField]: remoteIds, ...body },
+		});
+	}
 };
 
 export const deleteTitles = async (

@@ -10,7 +10,7 @@ import {
 } from "@reelhand/models/title";
 import { runCommand } from "@reelhand/state/command";
 import { createSearchQuery, MAX_SEARCH_LENGTH } from "@reelhand/state/discover/search";
-import { createAddCommand } from "@reelhand/state/library/commands";
+import { createPresetAddCommand } from "@reelhand/state/library/commands";
 import { createLibraryIndexQuery } from "@reelhand/state/library/queries";
 import { fetchServiceQuery, readCompositeQuery } from "@reelhand/state/query/cache-access";
 import type { Runtime } from "@reelhand/state/runtime";
@@ -43,7 +43,7 @@ export const describeMatch = ({ title, isInLibrary }: TitleMatch): string => {
 		: t("companion.add.confirm", { name });
 };
 
-export const describeMatches = (matches: TitleMatch[], term: string): string => {
+const describeMatches = (matches: TitleMatch[], term: string): string => {
 	if (!matches[0]) {
 		return t("companion.add.noMatch", { term });
 	}
@@ -96,10 +96,7 @@ export const addTitleWithPreset = async (
 	title: TitleSummary,
 	preset: AddPreset,
 ): Promise<{ sentence: string; error: ServiceError | null }> => {
-	const error = await runCommand(
-		runtime,
-		createAddCommand(preset.serviceId, title, preset.options),
-	);
+	const error = await runCommand(runtime, createPresetAddCommand(title, preset));
 	const service = getServiceName(getSettings(runtime), preset.serviceId);
 	return {
 		error,

@@ -64,7 +64,7 @@ const createWatchMatch = (settings: Settings, match: TitleMatch): WatchMatch => 
 		externalId: title.externalId,
 		title: title.name,
 		detail: joinFacts(
-			t(`companion.watch.kind.${title.kind}`),
+			t(`values.singleKind.${title.kind}`),
 			title.year,
 			isInLibrary && t("discover.inLibrary"),
 		),

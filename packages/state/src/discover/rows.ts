@@ -10,6 +10,7 @@ import type { Service } from "@reelhand/models/service";
 import { STARTER_PICKS } from "@reelhand/models/starter-picks";
 import type { Title, TitleKind, TitleSummary } from "@reelhand/models/title";
 import { HOUR_MS } from "@reelhand/models/units";
+import pLimit from "p-limit";
 import { useMemo } from "react";
 import { useLibraryIndex } from "../library/queries";
 import type { ServiceQuery } from "../query/descriptor";
@@ -63,11 +64,19 @@ const listRatedTitles = (index: LibraryIndex, titles: Title[]): RatedTitle[] => 
 	...titles.flatMap((title) => (title.rating ? [{ title, rating: title.rating }] : [])),
 ];
 
+// Lookups can be slow, and a dozen at once would take every connection to the host.
+const enqueuePickLookup = pLimit(2);
+
+const createPickQuery = (serviceId: string, externalId: number): ServiceQuery<Title | null> => {
+	const query = createTitleLookupQuery(serviceId, externalId);
+	return { ...query, fetch: (connection) => enqueuePickLookup(() => query.fetch(connection)) };
+};
+
 /** Returns the bundled picks, with artwork and ratings from `manager` as its lookups answer. */
 const useStarterPicks = (kind: TitleKind, manager: Service | undefined): Title[] => {
 	const picks = STARTER_PICKS[kind];
 	const { data } = useServiceQueries(
-		manager ? picks.map((pick) => createTitleLookupQuery(manager.id, pick.externalId)) : [],
+		manager ? picks.map((pick) => createPickQuery(manager.id, pick.externalId)) : [],
 	);
 	return useMemo(() => picks.map((pick, index) => data[index] ?? pick), [picks, data]);
 };

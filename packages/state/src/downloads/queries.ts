@@ -4,7 +4,12 @@ import { fetchManagerQueue } from "@reelhand/api/manager/queue";
 import { fetchWanted } from "@reelhand/api/manager/wanted";
 import { fetchDownloaderHistory } from "@reelhand/api/sabnzbd/history";
 import { fetchCategories, fetchDownloaderQueue, fetchWarnings } from "@reelhand/api/sabnzbd/queue";
-import { concatenateRowLists, type RowList, sumBy } from "@reelhand/models/collections";
+import {
+	concatenateRowLists,
+	deduplicateBy,
+	type RowList,
+	sumBy,
+} from "@reelhand/models/collections";
 import type { DownloaderQueue, DownloaderWarning } from "@reelhand/models/downloader";
 import {
 	type Download,
@@ -21,12 +26,16 @@ import {
 } from "@reelhand/models/service";
 import { MINUTE_MS, SECOND_MS } from "@reelhand/models/units";
 import type { WantedItem, WantedList } from "@reelhand/models/wanted";
+import { reloadQuery } from "../query/cache-access";
 import {
 	type CompositeQuery,
 	combineQueries,
+	getCacheKey,
 	readLoadedData,
 	type ServiceQuery,
 } from "../query/descriptor";
+import type { Runtime } from "../runtime";
+import { createCopyQuery } from "../titles/queries";
 
 export const DOWNLOAD_SERVICE_TYPES: readonly ServiceType[] = ["downloader", ...MANAGER_TYPES];
 
@@ -37,12 +46,30 @@ export const createDownloaderQueueQuery = (serviceId: string): ServiceQuery<Down
 	persistence: "permanent",
 });
 
+const MAX_RELOADED_TITLE_COUNT = 3;
+
+/** A title that has left the queue has probably gained a file, which the saved library does not know yet. */
+const reloadFinishedTitles = (
+	runtime: Runtime,
+	queue: RowList<ManagerQueueRow>,
+	previousQueue: RowList<ManagerQueueRow> | undefined,
+): void => {
+	const rowIds = new Set(queue.items.map((row) => row.id));
+	const copyQueries = (previousQueue?.items ?? []).flatMap(({ id, serviceId, title }) =>
+		title && !rowIds.has(id) ? [createCopyQuery(serviceId, title)] : [],
+	);
+	for (const query of deduplicateBy(copyQueries, getCacheKey).slice(0, MAX_RELOADED_TITLE_COUNT)) {
+		void reloadQuery(runtime, query);
+	}
+};
+
 export const createManagerQueueQuery = (
 	serviceId: string,
 ): ServiceQuery<RowList<ManagerQueueRow>> => ({
 	serviceId,
 	key: ["queue"],
 	fetch: fetchManagerQueue,
+	onFetched: reloadFinishedTitles,
 	persistence: "permanent",
 });
 

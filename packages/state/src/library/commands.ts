@@ -1,6 +1,8 @@
 import { addTitle, deleteTitles, editTitles } from "@reelhand/api/manager/library";
+import { fetchManagerOptions } from "@reelhand/api/manager/options";
 import { startTitleSearches } from "@reelhand/api/manager/releases";
 import type { AddOptions } from "@reelhand/models/add-options";
+import { type AddPreset, areOptionsAvailable } from "@reelhand/models/add-options";
 import { groupBy, isDefined, type NonEmptyArray } from "@reelhand/models/collections";
 import {
 	applyEditToCopy,
@@ -9,8 +11,10 @@ import {
 	type TitleCopy,
 	type TitleEdit,
 } from "@reelhand/models/library";
+import { ServiceError } from "@reelhand/models/service-error";
 import type { TitleSummary } from "@reelhand/models/title";
 import type { Command } from "../command";
+import { reloadQuery } from "../query/cache-access";
 import type { Patch } from "../query/tracker";
 import { createQueryUpdate, type QueryUpdate } from "../query/updates";
 import { createCopyQuery } from "../titles/queries";
@@ -28,6 +32,26 @@ export const createAddCommand = (
 		createQueryUpdate(createCopyQuery(serviceId, title), () => copy),
 	],
 	invalidatedQueries: ["copy", "queue", "wanted", "calendar"],
+	onFailed: (runtime, error) => {
+		// The title was added elsewhere, so the saved library does not have it yet.
+		if (error.kind === "duplicate") {
+			void reloadQuery(runtime, createCopyQuery(serviceId, title));
+		}
+	},
+});
+
+/** Checks the preset first, because some server versions accept a root folder that has been removed. */
+export const createPresetAddCommand = (
+	title: TitleSummary,
+	{ serviceId, options }: AddPreset,
+): Command<TitleCopy> => ({
+	...createAddCommand(serviceId, title, options),
+	send: async (connection) => {
+		if (!areOptionsAvailable(options, await fetchManagerOptions(connection))) {
+			throw new ServiceError("staleOptions");
+		}
+		return addTitle(connection, title, options);
+	},
 });
 
 type ItemBatch = { serviceId: string; remoteIds: number[]; items: NonEmptyArray<LibraryItem> };
@@ -42,7 +66,6 @@ const groupByService = (items: LibraryItem[]): ItemBatch[] =>
 		}),
 	);
 
-/** Patches the batch's library items. Only Details, which edits one title, needs the full copy patched too. */
 const createBatchUpdates = (
 	{ serviceId, remoteIds, items }: ItemBatch,
 	patchItem: (item: LibraryItem) => LibraryItem | null,
@@ -58,9 +81,10 @@ const createBatchUpdates = (
 				.filter(isDefined),
 		}),
 	);
-	return items.length > 1
-		? [libraryUpdate]
-		: [libraryUpdate, createQueryUpdate(createCopyQuery(serviceId, items[0]), patchCopy)];
+	return [
+		libraryUpdate,
+		...items.map((item) => createQueryUpdate(createCopyQuery(serviceId, item), patchCopy)),
+	];
 };
 
 export const createEditCommands = (items: LibraryItem[], edit: TitleEdit): Command[] =>

@@ -23,6 +23,10 @@ export const fetchServiceQuery = <Data>(
 		? runtime.queryClient.fetchQuery(createQueryOptions(runtime, query))
 		: Promise.reject(new ServiceError("noNetwork"));
 
+/** Fetches `query` however fresh it is. A failure goes to the query's own status. */
+export const reloadQuery = <Data>(runtime: Runtime, query: ServiceQuery<Data>): Promise<void> =>
+	runtime.queryClient.prefetchQuery({ ...createQueryOptions(runtime, query), staleTime: 0 });
+
 /** Evaluates `composite` on the data at hand, without a request. */
 export const readCompositeQuery = <Result>(
 	runtime: Runtime,

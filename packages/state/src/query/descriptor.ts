@@ -17,7 +17,7 @@ export type ServiceQuery<Data> = {
 	gcTimeMs?: number;
 	serialize?(data: Data): unknown;
 	deserialize?(value: unknown): Data;
-	onFetched?(runtime: Runtime, data: Data): void;
+	onFetched?(runtime: Runtime, data: Data, previousData: Data | undefined): void;
 	onFailed?(runtime: Runtime, error: ServiceError): void;
 };
 

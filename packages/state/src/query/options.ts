@@ -18,6 +18,7 @@ type QueryOptions<Data> = {
 	initialDataUpdatedAt: () => number | undefined;
 	staleTime: number;
 	gcTime: number;
+	meta: { isManual: boolean };
 };
 
 const getTrackers = memoizePerRuntime((runtime) => {
@@ -73,12 +74,13 @@ const executeQuery = async <Data>(
 		if (signal.aborted) {
 			throw new ServiceError("cancelled");
 		}
+		const previousData = tracker.confirmedData;
 		tracker.confirmedData = data;
 		tracker.lastError = null;
 		tracker.consecutiveFailureCount = 0;
 		persistQueryData(runtime, query, data, Date.now());
 		recordServiceStatus(runtime, query.serviceId, "online");
-		query.onFetched?.(runtime, data);
+		query.onFetched?.(runtime, data, previousData);
 		return tracker.applyPendingPatches(data);
 	} catch (cause) {
 		const error = convertToServiceError(cause);
@@ -116,5 +118,6 @@ export const createQueryOptions = <Data>(
 		initialDataUpdatedAt: () => persistedAt,
 		staleTime: query.minRefreshIntervalMs ?? MIN_STALE_TIME_MS,
 		gcTime: query.gcTimeMs ?? DEFAULT_GC_TIME_MS,
+		meta: { isManual: query.minRefreshIntervalMs === Number.POSITIVE_INFINITY },
 	};
 };

@@ -1,10 +1,12 @@
 import type { Runtime } from "../runtime";
 import { getQueryState } from "./cache-access";
-import { getQueryKey, type ServiceQuery } from "./descriptor";
+import { getCacheKey, getQueryKey, type ServiceQuery } from "./descriptor";
 import { getQueryTracker, persistQueryData } from "./options";
 import type { Patch } from "./tracker";
 
 export type PendingUpdate = { commit: () => void; rollBack: () => void };
+
+const NO_UPDATE: PendingUpdate = { commit: () => undefined, rollBack: () => undefined };
 
 /** Shows a change at once. It is persisted only when committed. */
 export type QueryUpdate = (runtime: Runtime) => PendingUpdate;
@@ -12,6 +14,13 @@ export type QueryUpdate = (runtime: Runtime) => PendingUpdate;
 export const createQueryUpdate =
 	<Data>(query: ServiceQuery<Data>, patch: Patch<Data>): QueryUpdate =>
 	(runtime) => {
+		// A bulk edit names thousands of queries that have never been loaded.
+		if (
+			!runtime.queryClient.getQueryState(getQueryKey(query)) &&
+			!runtime.cache.read(getCacheKey(query))
+		) {
+			return NO_UPDATE;
+		}
 		// Loads the persisted copy, which sets the tracker's confirmed data.
 		getQueryState(runtime, query);
 		const tracker = getQueryTracker(runtime, query);

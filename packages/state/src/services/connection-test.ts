@@ -1,7 +1,8 @@
+import type { ServiceClient } from "@reelhand/api/http/connection";
 import { createServiceClient, fetchServiceVersion } from "@reelhand/api/service-client";
 import { getOrigin, isHttpsUrl } from "@reelhand/models/base-url";
 import { isDefined } from "@reelhand/models/collections";
-import { type CertificatePin, getServiceUrls } from "@reelhand/models/service";
+import { type CertificatePin, getServiceUrls, type ProxyChallenge } from "@reelhand/models/service";
 import { convertToServiceError, type ServiceError } from "@reelhand/models/service-error";
 import type { ServiceDraft } from "@reelhand/models/service-form";
 import type { Runtime } from "../runtime";
@@ -9,18 +10,23 @@ import type { Runtime } from "../runtime";
 export type ConnectionTestResult =
 	{ version: string; error?: undefined } | { version?: undefined; error: ServiceError };
 
+const createDraftClient = (runtime: Runtime, { secrets, ...fields }: ServiceDraft): ServiceClient =>
+	createServiceClient(runtime.ports.transport, { ...fields, id: "", secretsRef: "" }, secrets);
+
+export const findProxyChallenges = (
+	runtime: Runtime,
+	draft: ServiceDraft,
+): Promise<ProxyChallenge[]> => createDraftClient(runtime, draft).readProxyChallenges();
+
 /** Calls the status endpoint of a service that has not been stored. */
 export const testConnection = async (
 	runtime: Runtime,
-	{ secrets, ...fields }: ServiceDraft,
+	draft: ServiceDraft,
 ): Promise<ConnectionTestResult> => {
-	const client = createServiceClient(
-		runtime.ports.transport,
-		{ ...fields, id: "", secretsRef: "" },
-		secrets,
-	);
 	try {
-		return { version: await fetchServiceVersion(client.createReadConnection()) };
+		return {
+			version: await fetchServiceVersion(createDraftClient(runtime, draft).createReadConnection()),
+		};
 	} catch (error) {
 		return { error: convertToServiceError(error) };
 	}

@@ -49,7 +49,7 @@ export const refetchFailedQueries = (runtime: Runtime, keyPrefix: string[]): voi
 		queryKey: keyPrefix,
 		type: "active",
 		fetchStatus: "idle",
-		predicate: (query) => query.state.status === "error",
+		predicate: (query) => query.state.status === "error" && !query.meta?.isManual,
 	});
 };
 

@@ -1,9 +1,9 @@
 import { fetchServiceVersion } from "@reelhand/api/service-client";
 import { getStatusForError } from "@reelhand/models/service-error";
 import { SECOND_MS } from "@reelhand/models/units";
+import { reloadQuery } from "../query/cache-access";
 import type { ServiceQuery } from "../query/descriptor";
 import { useServiceQueries } from "../query/hooks";
-import { createQueryOptions } from "../query/options";
 import type { Runtime } from "../runtime";
 import { useStoredValue } from "../storage/stored-value";
 import { recordServiceStatus, storedHealth } from "./health";
@@ -19,12 +19,8 @@ export const createStatusQuery = (serviceId: string): ServiceQuery<string> => ({
 });
 
 /** Checks a stored service now. The outcome goes to `storedHealth`. */
-export const checkService = async (runtime: Runtime, serviceId: string): Promise<void> => {
-	await runtime.queryClient.prefetchQuery({
-		...createQueryOptions(runtime, createStatusQuery(serviceId)),
-		staleTime: 0,
-	});
-};
+export const checkService = (runtime: Runtime, serviceId: string): Promise<void> =>
+	reloadQuery(runtime, createStatusQuery(serviceId));
 
 /** Keeps checking offline services, with backoff, so that they recover whichever screen is open. */
 export const useOfflineServiceRecovery = (): void => {

@@ -3,7 +3,7 @@ import type { LibraryItem, TitleCopy } from "@reelhand/models/library";
 import type { Service } from "@reelhand/models/service";
 import { STARTER_PICKS } from "@reelhand/models/starter-picks";
 import type { Title, TitleKind, TitleRef } from "@reelhand/models/title";
-import { useLibraryIndex } from "../library/queries";
+import { createLibraryQueries } from "../library/queries";
 import { useServiceQueries, useServiceQuery } from "../query/hooks";
 import type { QueryStatus } from "../query/status";
 import { selectHealthyService, storedHealth } from "../services/health";
@@ -27,11 +27,13 @@ export const useLookupManager = (kind: TitleKind): Service | undefined =>
 export const useTitleDetails = (ref: TitleRef): TitleDetails => {
 	const managers = useManagers(ref.kind);
 	const lookupManager = useLookupManager(ref.kind);
-	const libraryEntry = useLibraryIndex(ref.kind).data.get(ref.externalId);
+	const libraries = useServiceQueries(createLibraryQueries(managers, ref.kind));
 	const copies = useServiceQueries(managers.map(({ id }) => createCopyQuery(id, ref)));
-	const holdings = managers.flatMap(({ id }, index) => {
+	const holdings = managers.flatMap((_, index) => {
 		const copy = copies.data[index] ?? undefined;
-		const item = copy?.item ?? libraryEntry?.find((other) => other.serviceId === id);
+		const item =
+			copy?.item ??
+			libraries.data[index]?.items.find(({ externalId }) => externalId === ref.externalId);
 		return item ? [{ item, copy }] : [];
 	});
 	const lookup = useServiceQuery(

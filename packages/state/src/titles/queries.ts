@@ -20,6 +20,8 @@ export const createCopyQuery = (
 	key: ["copy", title.externalId],
 	fetch: (connection) => fetchTitleCopy(connection, title.externalId),
 	persistence: "evictable",
+	// Sonarr computes the statistics of its whole library for this request.
+	minRefreshIntervalMs: 30 * SECOND_MS,
 	onFetched: (runtime, copy) =>
 		createLibraryItemUpdate(serviceId, title, copy?.item ?? null)(runtime).commit(),
 });

@@ -5,7 +5,9 @@ import { getManagerType, type TitleSummary } from "@reelhand/models/title";
 import { runCommand } from "@reelhand/state/command";
 import { createAddCommand } from "@reelhand/state/library/commands";
 import { useRuntime } from "@reelhand/state/runtime-context";
+import { selectHealthyService, storedHealth } from "@reelhand/state/services/health";
 import { useSettings } from "@reelhand/state/settings/store";
+import { readStoredValue } from "@reelhand/state/storage/stored-value";
 import { t } from "@reelhand/translations";
 import { describeServiceError } from "@reelhand/ui/describe-error";
 import { AddIcon } from "@reelhand/ui/icons";
@@ -17,9 +19,10 @@ import { Button } from "../../components/button";
 import { useEditorOptions } from "../../components/options/use-editor-options";
 import { CheckboxRow, ValueRow } from "../../components/row";
 import { SectionHeading } from "../../components/section";
-import { createTitleHeader, openSheet } from "../../components/sheet/store";
+import { createTitleHeader, hasOpenSheet, openSheet } from "../../components/sheet/store";
 import { VStack } from "../../primitives/stack";
 import type { IconAction } from "../action";
+import { showError } from "../feedback";
 import { createAddServiceAction } from "../navigation";
 import { type AddTarget, AddTargetFields, type TargetChoice } from "./add-target-fields";
 import { reportSuccessfulAdd } from "./report-add";
@@ -33,6 +36,9 @@ const AddForm = ({ title, managers, close }: Props): ReactElement => {
 	const runtime = useRuntime();
 	const { defaultPresets, preferences } = useSettings();
 	const serverOptions = useEditorOptions(managers.map(({ id }) => id));
+	const [initialService] = useState(() =>
+		selectHealthyService(managers, readStoredValue(runtime, storedHealth)),
+	);
 	const [choices, setChoices] = useState<Record<string, Partial<TargetChoice>>>({});
 	const [results, setResults] = useState<AddResult[]>([]);
 	const successes = results.filter((result) => !result.error);
@@ -40,7 +46,7 @@ const AddForm = ({ title, managers, close }: Props): ReactElement => {
 	const targets = managers
 		.map((service, index): AddTarget => {
 			const choice = {
-				isSelected: index === 0,
+				isSelected: service === initialService,
 				preset: defaultPresets[service.id],
 				changes: {},
 				...choices[service.id],
@@ -70,7 +76,14 @@ const AddForm = ({ title, managers, close }: Props): ReactElement => {
 				error: await runCommand(runtime, createAddCommand(service.id, title, options)),
 			})),
 		);
-		if (newResults.some((result) => result.error)) {
+		const errorMessages = newResults.flatMap(({ service, error }) =>
+			error ? [describeServiceError(error, service.name)] : [],
+		);
+		if (errorMessages.length > 0) {
+			// The user can close the sheet while the add is under way.
+			if (!hasOpenSheet()) {
+				showError(errorMessages.join("\n"));
+			}
 			return setResults([...successes, ...newResults]);
 		}
 		close();

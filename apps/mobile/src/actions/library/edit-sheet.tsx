@@ -1,12 +1,16 @@
 import { toggleItem } from "@reelhand/models/collections";
-import { applyEditToCopy, type TitleCopy, type TitleEdit } from "@reelhand/models/library";
+import type { TitleCopy } from "@reelhand/models/library";
+import {
+	createTitleEdit,
+	createTitleFormValues,
+	type TitleFormValues,
+} from "@reelhand/models/title-form";
 import { createEditCommands } from "@reelhand/state/library/commands";
 import { createTagsQuery } from "@reelhand/state/library/queries";
 import { useServiceQuery } from "@reelhand/state/query/hooks";
 import { useRuntime } from "@reelhand/state/runtime-context";
 import { t } from "@reelhand/translations";
 import { EditIcon } from "@reelhand/ui/icons";
-import { dequal } from "dequal";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -60,10 +64,10 @@ const EditForm = ({ copy, close }: { copy: TitleCopy; close: () => void }): Reac
 	const runtime = useRuntime();
 	const { serviceId, kind } = copy.item;
 	const { data, statuses } = useEditorOptions([serviceId]);
-	// Holds only the fields that the user has touched, so the others are never sent.
-	const [edit, setEdit] = useState<TitleEdit>({});
-	const edited = applyEditToCopy(copy, edit);
-	const changeFields = (changes: TitleEdit): void => setEdit({ ...edit, ...changes });
+	const [values, setValues] = useState(createTitleFormValues(copy));
+	const edit = createTitleEdit(createTitleFormValues(copy), values);
+	const changeFields = (changes: Partial<TitleFormValues>): void =>
+		setValues({ ...values, ...changes });
 	const saveEdit = async (): Promise<void> => {
 		if (await submitCommands(runtime, createEditCommands([copy.item], edit), t("common.saved"))) {
 			close();
@@ -77,15 +81,13 @@ const EditForm = ({ copy, close }: { copy: TitleCopy; close: () => void }): Reac
 						<>
 							<QualityProfileRow
 								available={available}
-								value={edited.item.qualityProfileId}
+								value={values.qualityProfileId}
 								onChange={(qualityProfileId) => changeFields({ qualityProfileId })}
 							/>
 							<RootFolderRow
 								available={available}
-								value={edited.rootFolderPath}
-								onChange={(rootFolderPath) =>
-									changeFields({ rootFolderPath, moveFiles: edit.moveFiles ?? true })
-								}
+								value={values.rootFolderPath}
+								onChange={(rootFolderPath) => changeFields({ rootFolderPath })}
 							/>
 						</>
 					)}
@@ -99,25 +101,25 @@ const EditForm = ({ copy, close }: { copy: TitleCopy; close: () => void }): Reac
 				)}
 				{kind === "movie" ? (
 					<AvailabilityRow
-						value={edited.minimumAvailability}
+						value={values.minimumAvailability}
 						onChange={(minimumAvailability) => changeFields({ minimumAvailability })}
 					/>
 				) : (
 					<SeriesTypeRow
-						value={edited.seriesType}
+						value={values.seriesType}
 						onChange={(seriesType) => changeFields({ seriesType })}
 					/>
 				)}
 			</View>
 			<TagPicker
 				serviceId={serviceId}
-				tagIds={edited.item.tagIds}
+				tagIds={values.tagIds}
 				onChange={(tagIds) => changeFields({ tagIds })}
 			/>
 			<Button
 				label={t("common.save")}
 				writesTo={[serviceId]}
-				isDisabled={dequal(edited, copy)}
+				isDisabled={Object.keys(edit).length === 0}
 				onPress={saveEdit}
 			/>
 		</VStack>

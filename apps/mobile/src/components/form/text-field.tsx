@@ -8,6 +8,7 @@ import {
 	useController,
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useAnnouncement } from "../../hooks/use-announcement";
 import { Input, type InputProps } from "../../primitives/input";
 import { VStack } from "../../primitives/stack";
 import { Caption, Text } from "../../primitives/text";
@@ -29,9 +30,14 @@ export const TextField = <Values extends FieldValues>({
 	...inputProps
 }: Props<Values>): ReactElement => {
 	const { t } = useTranslation();
-	const { field, fieldState } = useController({ control, name });
+	// The form focuses the first invalid field through `registerInput`, which also scrolls it into view.
+	const {
+		field: { ref: registerInput, value, onChange },
+		fieldState,
+	} = useController({ control, name });
 	const [isRevealed, setIsRevealed] = useState(false);
 	const errorMessage = describeFieldError(fieldState.error?.message);
+	useAnnouncement(errorMessage);
 	const revealButton = (
 		<IconButton
 			label={isRevealed ? t("common.hide") : t("common.show")}
@@ -44,8 +50,9 @@ export const TextField = <Values extends FieldValues>({
 			<Text variant="smallLabel">{inputProps.label}</Text>
 			<Input
 				{...inputProps}
-				value={field.value}
-				onChangeText={field.onChange}
+				ref={registerInput}
+				value={value}
+				onChangeText={onChange}
 				hasError={fieldState.invalid}
 				secureTextEntry={isSecret && !isRevealed}
 				trailing={isSecret && revealButton}

@@ -25,6 +25,7 @@ const SKELETON_ROW_COUNT = 6;
 type Props<Item> = {
 	items: Item[];
 	statuses: QueryStatus[];
+	isLoading?: boolean;
 	getKey: (item: Item) => string;
 	/** Items of one type share recycled views. */
 	getType?: (item: Item) => string;
@@ -71,6 +72,7 @@ export const ListBody = <Item,>({
 	skippedCount = 0,
 	onEndReached,
 	resetKey,
+	isLoading = isAnyLoading(statuses),
 }: Props<Item>): ReactElement => {
 	const listRef = useScrollReset<Item>(resetKey);
 	const { t } = useTranslation();
@@ -78,7 +80,7 @@ export const ListBody = <Item,>({
 	const { width } = useWindowDimensions();
 	const refreshControl = useRefreshControl(statuses);
 	const columnCount = isGrid ? getGridColumnCount(width) : 1;
-	const isLoading = isAnyLoading(statuses);
+
 	// An empty list is called empty only if every source has answered.
 	const hasFailed = items.length === 0 && !isLoading && listUnavailable(statuses).length > 0;
 	const settledView = hasFailed ? (

@@ -4,11 +4,13 @@ import { ScrollView } from "react-native";
 import { ReadableColumn } from "./readable-column";
 import { useRefreshControl } from "./use-refresh-control";
 
-/** With `statuses`, the user can pull to refresh them. */
-export const ScrollBody = ({
-	statuses,
-	children,
-}: PropsWithChildren<{ statuses?: QueryStatus[] }>): ReactElement => {
+type Props = PropsWithChildren<{
+	/** Enables pull to refresh for these queries. */
+	statuses?: QueryStatus[];
+	onScroll?: (offset: number) => void;
+}>;
+
+export const ScrollBody = ({ statuses, onScroll, children }: Props): ReactElement => {
 	const refreshControl = useRefreshControl(statuses ?? []);
 	return (
 		<ScrollView
@@ -16,6 +18,8 @@ export const ScrollBody = ({
 			keyboardDismissMode="on-drag"
 			keyboardShouldPersistTaps="handled"
 			tabIndex={0}
+			scrollEventThrottle={100}
+			onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
 		>
 			<ReadableColumn>{children}</ReadableColumn>
 		</ScrollView>

@@ -1,4 +1,6 @@
 import { type QueryStatus, refreshAll } from "@reelhand/state/query/status";
+import { useRuntime } from "@reelhand/state/runtime-context";
+import { refetchFailedQueries } from "@reelhand/state/services/health";
 import { type ReactElement, use, useState } from "react";
 import type { RefreshControlProps } from "react-native";
 import { RefreshControl } from "react-native";
@@ -7,9 +9,14 @@ import { ScreenInsetsContext } from "./insets";
 export const useRefreshControl = (statuses: QueryStatus[]): ReactElement<RefreshControlProps> => {
 	const { top } = use(ScreenInsetsContext);
 	const [isRefreshing, setIsRefreshing] = useState(false);
-	const refresh = (): void => {
+	const runtime = useRuntime();
+	const refreshScreen = (): void => {
 		setIsRefreshing(true);
+		// Posters have no status of their own.
+		refetchFailedQueries(runtime, []);
 		void refreshAll(statuses).finally(() => setIsRefreshing(false));
 	};
-	return <RefreshControl refreshing={isRefreshing} onRefresh={refresh} progressViewOffset={top} />;
+	return (
+		<RefreshControl refreshing={isRefreshing} onRefresh={refreshScreen} progressViewOffset={top} />
+	);
 };

@@ -6,7 +6,7 @@ import { Button } from "../button";
 import { SwitchRow } from "../form/switch-row";
 import { openSheet } from "./store";
 
-type Confirmation = {
+export type Confirmation = {
 	title: string;
 	message: string;
 	confirmLabel: string;

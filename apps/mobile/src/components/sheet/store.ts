@@ -34,6 +34,11 @@ export const removeSheet = (id: number): void =>
 export const closeAllSheets = (): void =>
 	updateSheets((sheets) => sheets.map((sheet) => ({ ...sheet, isClosing: true })));
 
+export const hasOpenSheet = (): boolean =>
+	getDefaultStore()
+		.get(sheetsAtom)
+		.some((sheet) => !sheet.isClosing);
+
 export const openSheet = (
 	header: SheetHeader,
 	renderContent: (close: () => void) => ReactNode,

@@ -5,6 +5,7 @@ import { PlayIcon } from "@reelhand/ui/icons";
 import { useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -21,6 +22,9 @@ import { AboutSection, TitleHistorySection } from "./fact-sections";
 import { Holdings } from "./holdings";
 import { TitleHeader } from "./title-header";
 
+/** The scroll offset at which the large title has passed under the header. */
+const TITLE_SCROLL_OFFSET = 340;
+
 const TitleDetailsPage = ({ kind, externalId }: TitleRef): ReactElement => {
 	const { t } = useTranslation();
 	const {
@@ -35,6 +39,7 @@ const TitleDetailsPage = ({ kind, externalId }: TitleRef): ReactElement => {
 	const title = loadedTitle ?? (preview && isFullTitle(preview) ? preview : undefined);
 	// The tile's own title comes first, because its poster has already loaded.
 	const summary = preview ?? title ?? holdings[0]?.item;
+	const [isTitleHidden, setIsTitleHidden] = useState(false);
 	const isLoading = isAnyLoading(statuses);
 	const isInLibrary = holdings.length > 0;
 
@@ -54,8 +59,11 @@ const TitleDetailsPage = ({ kind, externalId }: TitleRef): ReactElement => {
 		? t("details.trailer")
 		: t("details.searchTrailer");
 	return (
-		<Screen title="" artwork={summary}>
-			<ScrollBody statuses={statuses}>
+		<Screen title={isTitleHidden ? (summary?.name ?? "") : ""} artwork={summary}>
+			<ScrollBody
+				statuses={statuses}
+				onScroll={(offset) => setIsTitleHidden(offset > TITLE_SCROLL_OFFSET)}
+			>
 				<FailureBanners statuses={statuses} />
 				<TitleHeader
 					summary={summary}

@@ -1,37 +1,36 @@
 import { type Discover, useDiscover } from "@reelhand/state/discover/rows";
-import { ForwardIcon } from "@reelhand/ui/icons";
-import { router } from "expo-router";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, use, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "../../components/button";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { SearchField } from "../../components/form/search-field";
+import { FailureBanners } from "../../components/query-failures";
 import { Screen } from "../../components/screen";
-import { CarouselBody } from "./carousel-body";
+import { ScreenInsetsContext } from "../../components/screen/insets";
+import { useRefreshControl } from "../../components/screen/use-refresh-control";
+import { VirtualList } from "../../primitives/virtual-list";
+import { SCREEN_PADDING } from "../../theme/layout";
 import { SearchResultsView } from "./search-results";
 import { TitleCarousel } from "./title-carousel";
 
 const DiscoverRows = ({ rows, indexes, statuses }: Discover): ReactElement => {
-	const { t } = useTranslation();
+	const insets = use(ScreenInsetsContext);
 	return (
-		<CarouselBody statuses={statuses}>
-			{rows.map(({ id, titles }) => (
-				<TitleCarousel
-					key={id}
-					title={t(`discover.row.${id}`)}
-					caption={t(`discover.caption.${id}`)}
-					control={
-						<Button
-							label={t("discover.seeAll")}
-							size="small"
-							trailingIcon={ForwardIcon}
-							onPress={() => router.push(`/browse/${id}`)}
-						/>
-					}
-					titles={titles}
-					indexes={indexes}
-				/>
-			))}
-		</CarouselBody>
+		<VirtualList
+			data={rows}
+			keyExtractor={(row) => row.id}
+			// A view recycled for another row would keep its scroll position.
+			getItemType={(row) => row.id}
+			renderItem={({ item }) => <TitleCarousel {...item} indexes={indexes} />}
+			refreshControl={useRefreshControl(statuses)}
+			keyboardDismissMode="on-drag"
+			contentContainerStyle={{ paddingBottom: insets.bottom + SCREEN_PADDING }}
+			ListHeaderComponent={
+				<View style={styles.header(insets.top)}>
+					<FailureBanners statuses={statuses} />
+				</View>
+			}
+		/>
 	);
 };
 
@@ -57,3 +56,11 @@ export const DiscoverPage = (): ReactElement => {
 		</Screen>
 	);
 };
+
+const styles = StyleSheet.create((theme) => ({
+	header: (topInset: number) => ({
+		gap: theme.getSpacing(1),
+		paddingTop: topInset + theme.getSpacing(1),
+		paddingHorizontal: SCREEN_PADDING,
+	}),
+}));

@@ -1,25 +1,39 @@
 import { MANAGER_TYPES } from "@reelhand/models/service";
-import { TITLE_KINDS, type TitleSummary } from "@reelhand/models/title";
+import {
+	getTitleKey,
+	TITLE_KINDS,
+	type TitleKind,
+	type TitleSummary,
+} from "@reelhand/models/title";
 import type { Discover } from "@reelhand/state/discover/rows";
 import { type SearchResults, useTitleSearch } from "@reelhand/state/discover/search";
-import { listFailures } from "@reelhand/state/query/status";
 import { useServices } from "@reelhand/state/settings/store";
 import { SearchIcon } from "@reelhand/ui/icons";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { createAddServiceAction } from "../../actions/navigation";
-import { MessageView } from "../../components/message-view";
+import { SelectPill } from "../../components/form/select";
+import { ListBody } from "../../components/screen/list-body";
+import { createOptions } from "../../components/sheet/picker";
 import { Spinner } from "../../primitives/spinner";
-import { CarouselBody } from "./carousel-body";
-import { TitleCarousel } from "./title-carousel";
+import { HStack } from "../../primitives/stack";
+import { DiscoverTile } from "./discover-tile";
 
 /** Library matches beyond this come after the lookup's, so a large library cannot bury new titles. */
 const LEADING_LIBRARY_MATCH_COUNT = 3;
 
-const orderMatches = ({ libraryMatches, lookupMatches }: SearchResults): TitleSummary[] => [
-	...libraryMatches.slice(0, LEADING_LIBRARY_MATCH_COUNT),
-	...lookupMatches,
-	...libraryMatches.slice(LEADING_LIBRARY_MATCH_COUNT),
+const interleaveLists = <Item,>(lists: Item[][]): Item[] =>
+	lists
+		.flatMap((list) => list.map((item, rank) => ({ item, rank })))
+		.sort((first, second) => first.rank - second.rank)
+		.map(({ item }) => item);
+
+const orderMatches = (results: SearchResults[]): TitleSummary[] => [
+	...interleaveLists(
+		results.map(({ libraryMatches }) => libraryMatches.slice(0, LEADING_LIBRARY_MATCH_COUNT)),
+	),
+	...interleaveLists(results.map(({ lookupMatches }) => lookupMatches)),
+	...results.flatMap(({ libraryMatches }) => libraryMatches.slice(LEADING_LIBRARY_MATCH_COUNT)),
 ];
 
 export const SearchResultsView = ({
@@ -31,36 +45,47 @@ export const SearchResultsView = ({
 }): ReactElement => {
 	const { t } = useTranslation();
 	const hasManagers = useServices(MANAGER_TYPES).length > 0;
-	const results = {
+	const [selectedKind, setSelectedKind] = useState<TitleKind | null>(null);
+	const resultsByKind = {
 		movie: useTitleSearch("movie", indexes.movie, term),
 		series: useTitleSearch("series", indexes.series, term),
 	};
-	const statuses = [...results.movie.statuses, ...results.series.statuses];
-	const sections = TITLE_KINDS.map((kind) => ({
-		kind,
-		titles: orderMatches(results[kind]),
-		isSearching: results[kind].isSearching,
-	})).filter(({ titles, isSearching }) => titles.length > 0 || isSearching);
+	const results = selectedKind ? [resultsByKind[selectedKind]] : Object.values(resultsByKind);
+	const isSearching = results.some((result) => result.isSearching);
 	return (
-		<CarouselBody statuses={statuses}>
-			{sections.map(({ kind, titles, isSearching }) => (
-				<TitleCarousel
-					key={kind}
-					title={t(`values.kind.${kind}`)}
-					control={isSearching && <Spinner />}
-					titles={titles.length > 0 ? titles : undefined}
+		<ListBody
+			isGrid
+			items={orderMatches(results)}
+			statuses={results.flatMap((result) => result.statuses)}
+			isLoading={isSearching}
+			resetKey={term}
+			getKey={getTitleKey}
+			renderItem={(title) => (
+				<DiscoverTile
+					title={title}
 					indexes={indexes}
-					resetKey={term}
-				/>
-			))}
-			{sections.length === 0 && listFailures(statuses).length === 0 && (
-				<MessageView
-					icon={SearchIcon}
-					title={t("discover.noResults")}
-					text={hasManagers ? t("discover.noResultsText") : t("discover.needsManager")}
-					action={hasManagers ? undefined : createAddServiceAction()}
+					detail={t(`values.singleKind.${title.kind}`)}
 				/>
 			)}
-		</CarouselBody>
+			header={
+				<HStack>
+					<SelectPill
+						label={t("common.filter")}
+						options={createOptions([null, ...TITLE_KINDS], (kind) =>
+							kind ? t(`values.kind.${kind}`) : t("discover.allKinds"),
+						)}
+						selectedValue={selectedKind}
+						onSelect={setSelectedKind}
+					/>
+					{isSearching && <Spinner />}
+				</HStack>
+			}
+			emptyMessage={{
+				icon: SearchIcon,
+				title: t("discover.noResults"),
+				text: hasManagers ? t("discover.noResultsText") : t("discover.needsManager"),
+				action: hasManagers ? undefined : createAddServiceAction(),
+			}}
+		/>
 	);
 };

@@ -73,7 +73,7 @@ const LibraryBrowser = ({ kind, kinds }: { kind: TitleKind; kinds: TitleKind[] }
 	];
 	const toolbar = selectedIds ? (
 		<SelectionToolbar
-			selectedEntries={entries.filter((entry) => selectedIds.has(entry[0].externalId))}
+			selectedEntries={allEntries.filter((entry) => selectedIds.has(entry[0].externalId))}
 			onSelectAll={() => setSelectedIds(new Set(entries.map((entry) => entry[0].externalId)))}
 			onFinish={finishSelection}
 		/>

@@ -60,7 +60,7 @@ export const useServiceEditor = (
 	});
 	const values = useWatch({ control });
 	const leaveEditor = useDiscardGuard(!dequal(values, initialValues));
-	const withApprovedDraft = useDraftApproval(service, initialValues);
+	const submitWhenApproved = useDraftApproval(service, initialValues);
 	const [lastTest, setLastTest] = useState<{
 		values: ServiceFormValues;
 		result: ConnectionTestResult;
@@ -85,7 +85,7 @@ export const useServiceEditor = (
 			}
 			setValue("type", type);
 		},
-		testService: handleSubmit((validValues) => withApprovedDraft(validValues, testDraft)),
-		saveAndLeave: handleSubmit((validValues) => withApprovedDraft(validValues, saveDraft)),
+		testService: handleSubmit((validValues) => submitWhenApproved(validValues, testDraft)),
+		saveAndLeave: handleSubmit((validValues) => submitWhenApproved(validValues, saveDraft)),
 	};
 };
