@@ -34,7 +34,7 @@ export const createSyncApp = async (
 	// Requests carry a bearer token and no cookies, so any origin is safe.
 	app.enableCors({ exposedHeaders: ["ETag"] });
 	// `validate` is off because its diagnostics print client addresses.
-	app.use(rateLimit({ windowMs: 60_000, limit: config.requestsPerMinute, validate: false }));
+	app.use("/v1", rateLimit({ windowMs: 60_000, limit: config.requestsPerMinute, validate: false }));
 	app.useBodyParser("raw", { type: BLOB_CONTENT_TYPE, limit: MAX_BLOB_BYTES, inflate: false });
 
 	const description = new DocumentBuilder()

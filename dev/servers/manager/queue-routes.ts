@@ -114,10 +114,11 @@ export const createQueueRoutes = (manager: FakeManager): FakeApp => {
 		.delete("/queue/:id", (context) => {
 			const download = getDownload(context);
 			stopTrackingDownload(manager, download.downloadId);
-			if (context.req.query("removeFromClient") !== "false") {
+			const isBlocklisted = isFlagSet(context, "blocklist");
+			// Blocklisting marks the download as failed, and by default the real servers remove failed downloads.
+			if (isBlocklisted || context.req.query("removeFromClient") !== "false") {
 				manager.downloader.removeJob(download.downloadId);
 			}
-			const isBlocklisted = isFlagSet(context, "blocklist");
 			recordHistory(manager, isBlocklisted ? "downloadFailed" : "downloadIgnored", download);
 			if (isBlocklisted && !isFlagSet(context, "skipRedownload")) {
 				runAutomaticSearch(manager, download.title, download.episodes);

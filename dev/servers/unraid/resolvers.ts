@@ -72,14 +72,23 @@ export const createQueryResolvers = (state: FakeUnraid): object => {
 			caches: state.caches,
 			boot: { name: "flash", fsSize: 31_000_000, fsUsed: 1_900_000 },
 		},
-		vars: { mdNumMissing: state.missingDiskCount },
+		vars: {
+			mdNumMissing: state.missingDiskCount,
+			mdNumDisabled: state.disabledDiskCount,
+			sbSyncErrs: state.parityErrorCount,
+		},
 		shares: Object.entries(SHARE_FRACTIONS).map(([name, fraction]) => ({
 			name,
 			used: Math.round(usedKilobytes * fraction),
 			free: totalKilobytes - usedKilobytes,
 		})),
 		flash: { vendor: "Samsung", product: "Flash Drive FIT" },
-		notifications: { list: state.notifications },
+		notifications: {
+			list: ({ filter }: { filter: { importance?: string; limit: number } }) =>
+				state.notifications
+					.filter(({ importance }) => !filter.importance || importance === filter.importance)
+					.slice(0, filter.limit),
+		},
 		docker: {
 			containers: () =>
 				requireDocker(state).map((container) => createContainerResource(state, container)),

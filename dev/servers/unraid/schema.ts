@@ -10,7 +10,8 @@ export const buildUnraidSchema = (apiVersion: string): GraphQLSchema => {
 		scalar BigInt
 		scalar DateTime
 		enum NotificationType { UNREAD ARCHIVE }
-		input NotificationFilter { type: NotificationType!, offset: Int!, limit: Int! }
+		enum NotificationImportance { ALERT INFO WARNING }
+		input NotificationFilter { type: NotificationType!, importance: NotificationImportance, offset: Int!, limit: Int! }
 
 		type InfoOs { hostname: String, uptime: String }
 		type CoreVersions { unraid: String, api: String }
@@ -28,7 +29,7 @@ export const buildUnraidSchema = (apiVersion: string): GraphQLSchema => {
 			state: String!, capacity: ArrayCapacity!, parityCheckStatus: ParityCheck!, boot: ArrayDisk
 			parities: [ArrayDisk!]!, disks: [ArrayDisk!]!, caches: [ArrayDisk!]!
 		}
-		type Vars { mdNumMissing: Int }
+		type Vars { mdNumMissing: Int, mdNumDisabled: Int, sbSyncErrs: Int }
 		type Share { name: String, free: BigInt, used: BigInt }
 		type Flash { vendor: String!, product: String! }
 		type Notification { id: PrefixedID!, title: String!, subject: String!, description: String!, importance: String! }

@@ -33,6 +33,8 @@ export type FakeUnraid = {
 	areVmsEnabled: boolean;
 	arrayState: string;
 	missingDiskCount: number;
+	disabledDiskCount: number;
+	parityErrorCount: number;
 	parities: FakeDisk[];
 	disks: FakeDisk[];
 	caches: FakeDisk[];
@@ -104,6 +106,9 @@ export const createFakeUnraid = (containerCount = CONTAINER_NAMES.length): FakeU
 	areVmsEnabled: true,
 	arrayState: "STARTED",
 	missingDiskCount: 0,
+	// The unused second parity slot.
+	disabledDiskCount: 1,
+	parityErrorCount: 0,
 	parities: [createDisk("parity", 18, null, 36)],
 	disks: [
 		createDisk("disk1", 18, 0.82, 38),

@@ -19,13 +19,11 @@ export type ListPage = {
 
 type PagedSource = { fetchPage: (pageNumber: number) => Promise<ListPage>; idField: string };
 
-const fetchLaterPages = async (source: PagedSource, pageCount: number): Promise<ListPage[]> => {
+const fetchMorePages = async (source: PagedSource, pageNumbers: number[]): Promise<ListPage[]> => {
 	const limitConcurrency = pLimit(PAGE_CONCURRENCY);
 	try {
 		return await Promise.all(
-			Array.from({ length: pageCount - 1 }, (_, index) =>
-				limitConcurrency(() => source.fetchPage(index + 2)),
-			),
+			pageNumbers.map((pageNumber) => limitConcurrency(() => source.fetchPage(pageNumber))),
 		);
 	} catch (error) {
 		limitConcurrency.clearQueue();
@@ -41,7 +39,10 @@ const fetchConsistentRows = async (source: PagedSource): Promise<unknown[] | und
 	if (pageCount > MAX_PAGE_COUNT) {
 		throw new ServiceError("responseTooLarge");
 	}
-	const pages = [firstPage, ...(await fetchLaterPages(source, pageCount))];
+	const laterPageNumbers = Array.from({ length: pageCount - 1 }, (_, index) => index + 2);
+	const pages = [firstPage, ...(await fetchMorePages(source, laterPageNumbers))];
+	// If one row left and another arrived meanwhile, the totals agree, but a row has moved onto the first page.
+	const repeatedPages = await fetchMorePages(source, pageCount > 1 ? [1] : []);
 	// A row without an id still counts towards the total, so it gets a unique key.
 	const rows = deduplicateBy(
 		pages.flatMap((page) => page.rows),
@@ -51,7 +52,11 @@ const fetchConsistentRows = async (source: PagedSource): Promise<unknown[] | und
 	const arePagesAsRequested = pages.every(
 		(page, index) => page.pageNumber === index + 1 && page.totalCount === totalCount,
 	);
-	return arePagesAsRequested && rows.length >= totalCount ? rows : undefined;
+	const ids = new Set(rows.map((row) => readRecord(row)[source.idField]));
+	const hasMissedRow = repeatedPages.some((page) =>
+		page.rows.some((row) => !ids.has(readRecord(row)[source.idField])),
+	);
+	return arePagesAsRequested && !hasMissedRow && rows.length >= totalCount ? rows : undefined;
 };
 
 /** Returns every row exactly once, or rejects. It never returns part of the list. */

@@ -16,8 +16,10 @@ export type Receipt = {
 };
 
 // compare-versions also accepts wildcards such as "1.x", which no store issues.
-const isNumericVersion = (version: string): boolean =>
-	/^[\d.]+$/.test(version) && validate(version);
+export const readOriginalVersion = (receipt: Receipt): string | null => {
+	const version = receipt.originalVersion?.trim() ?? "";
+	return /^[\d.]+$/.test(version) && validate(version) ? version : null;
+};
 
 export const getEntitlementSource = (
 	receipt: Receipt,
@@ -29,6 +31,6 @@ export const getEntitlementSource = (
 	if (receipt.unlockOwnership === "familyShared") {
 		return "family";
 	}
-	const version = receipt.originalVersion?.trim() ?? "";
-	return isNumericVersion(version) && compare(version, firstFreeVersion, "<") ? "legacy" : "none";
+	const version = readOriginalVersion(receipt);
+	return version && compare(version, firstFreeVersion, "<") ? "legacy" : "none";
 };

@@ -1,6 +1,8 @@
 import { deduplicateBy, groupBy } from "./collections";
 import type { EpisodeNumber } from "./library";
+import { compareEpisodeNumbers } from "./library";
 import type { TitleSummary } from "./title";
+import { MINUTE_MS } from "./units";
 
 export type HistoryEventType =
 	"grabbed" | "imported" | "completed" | "failed" | "deleted" | "renamed" | "ignored" | "other";
@@ -12,7 +14,7 @@ export type HistoryEvent = {
 	occurredAt: number;
 	name: string;
 	title: TitleSummary | null;
-	episode: EpisodeNumber | null;
+	episodes: EpisodeNumber[];
 	quality: string | null;
 	sizeBytes: number | null;
 	failureMessage: string | null;
@@ -28,6 +30,18 @@ export type MergedHistory = {
 };
 
 export const getHistoryEventKey = (event: HistoryEvent): string => `${event.serviceId}:${event.id}`;
+
+/** Sonarr records a season pack's grab once per episode, each time with the size of the whole pack. */
+export const foldPackEvents = (events: HistoryEvent[]): HistoryEvent[] => {
+	const getGroupKey = (event: HistoryEvent): string =>
+		event.type === "grabbed"
+			? `${event.serviceId}:${event.name}:${Math.floor(event.occurredAt / MINUTE_MS)}`
+			: getHistoryEventKey(event);
+	return Array.from(groupBy(events, getGroupKey).values(), (group) => ({
+		...group[0],
+		episodes: group.flatMap((event) => event.episodes).sort(compareEpisodeNumbers),
+	}));
+};
 
 /**
  * Merges `pages`, which are in page order per service, newest event first. The result stops at the
@@ -49,7 +63,7 @@ export const mergeHistoryPages = (pages: HistoryPage[]): MergedHistory => {
 		.filter((event) => event.occurredAt >= cutoffTime)
 		.sort((first, second) => second.occurredAt - first.occurredAt);
 	return {
-		events,
+		events: foldPackEvents(events),
 		hasNextPage: unfinishedPages.length > 0,
 		loadedPageCount: Math.max(0, ...pageGroups.map((group) => group.length)),
 	};

@@ -2,10 +2,11 @@ import type { DownloaderWarning } from "./downloader";
 import { type Download, isDownloadBlocked } from "./downloads";
 import type { HealthCheck } from "./manager-system";
 import { normalizeSearchText } from "./search-text";
-import { PRODUCT_NAMES, type Service, type ServiceStatus } from "./service";
+import { getServiceUrls, PRODUCT_NAMES, type Service, type ServiceStatus } from "./service";
 import {
 	type ArrayFaults,
 	type Container,
+	countUnlistedDisks,
 	type Disk,
 	isDiskHot,
 	isNearlyFull,
@@ -40,7 +41,7 @@ type ProblemDetails =
 			service: Service;
 			disk: Disk;
 	  }
-	| { type: "unlistedDisksMissing"; service: Service; count: number }
+	| { type: "unlistedDisksMissing" | "parityErrors"; service: Service; count: number }
 	| { type: "containerStopped"; service: Service; container: Container }
 	| { type: "notification"; service: Service; notification: UnraidNotification }
 	| { type: "healthCheck"; service: Service; check: HealthCheck }
@@ -51,8 +52,8 @@ type ProblemDetails =
 export type Problem = ProblemDetails & { key: string; isCritical: boolean };
 
 /**
- * Finds the container that runs `service`. With several containers of that product it needs a
- * matching name, or exactly one that is not known to publish other ports than the service's.
+ * Finds the container that runs `service`. It needs the service's name, or to be the only one of that
+ * product on the service's host that is not known to publish another port.
  */
 const findServiceContainer = (
 	service: Service,
@@ -65,13 +66,18 @@ const findServiceContainer = (
 		)
 		.filter(({ container }) => container.image.toLowerCase().includes(product));
 	const getCompactName = (name: string): string => normalizeSearchText(name).replaceAll(" ", "");
-	const port = Number(new URL(service.baseUrl).port);
+	const { hostname, port } = new URL(service.baseUrl);
 	const nameMatch = candidates.find(
 		({ container }) => getCompactName(container.name) === getCompactName(service.name),
 	);
-	const portMatches = candidates.filter(
-		({ container }) => container.publicPorts.length === 0 || container.publicPorts.includes(port),
-	);
+	const portMatches = candidates
+		.filter(({ server }) =>
+			getServiceUrls(server).some((url) => new URL(url).hostname === hostname),
+		)
+		.filter(
+			({ container }) =>
+				container.publicPorts.length === 0 || container.publicPorts.includes(Number(port)),
+		);
 	return nameMatch ?? (portMatches.length === 1 ? portMatches[0] : undefined);
 };
 
@@ -124,9 +130,16 @@ const findArrayProblems = ({ service, array, faults }: UnraidReport): Problem[] 
 	if (array?.parityCheck?.status === "failed") {
 		problems.push({ type: "parityFailed", isCritical: true, key: `${service.id}:parity`, service });
 	}
-	// Unraid omits a slot without a device from the disk lists, so only the counter reveals it.
-	const count =
-		(faults?.missingCount ?? 0) - disks.filter((disk) => disk.health === "missing").length;
+	if (faults?.parityErrorCount) {
+		problems.push({
+			type: "parityErrors",
+			isCritical: true,
+			key: `${service.id}:parityErrors`,
+			service,
+			count: faults.parityErrorCount,
+		});
+	}
+	const count = array && faults ? countUnlistedDisks(array, faults) : 0;
 	if (count > 0) {
 		problems.push({
 			type: "unlistedDisksMissing",

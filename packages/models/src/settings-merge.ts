@@ -9,15 +9,22 @@ export const getRecordKey = (record: SettingsEdit): string => `${record.kind}:${
 const indexRecords = (records: SettingsRecord[]): Map<string, SettingsRecord> =>
 	new Map(records.map((record) => [getRecordKey(record), record]));
 
-/**
- * Total order over revisions of one record. A later creation wins; for the same creation a
- * tombstone wins over any edit, then the later edit. `editId` breaks ties.
- */
-const compareRevisions = (first: SettingsRecord, second: SettingsRecord): number =>
-	first.createdAt - second.createdAt ||
-	Number(first.value === null) - Number(second.value === null) ||
-	first.editedAt - second.editedAt ||
-	compareStrings(first.editId, second.editId);
+/** When the record last came into being or, for a tombstone, was deleted. */
+const getLifecycleTime = (record: SettingsRecord): number =>
+	record.value === null ? record.editedAt : record.createdAt;
+
+/** The later edit wins. A deletion wins over any edit, and loses only to a later creation. */
+const mergeRevisions = (first: SettingsRecord, second: SettingsRecord): SettingsRecord => {
+	const deletionOrder = Number(first.value === null) - Number(second.value === null);
+	const order =
+		deletionOrder === 0
+			? first.editedAt - second.editedAt || compareStrings(first.editId, second.editId)
+			: getLifecycleTime(first) - getLifecycleTime(second) || deletionOrder;
+	return {
+		...(order >= 0 ? first : second),
+		createdAt: Math.max(first.createdAt, second.createdAt),
+	};
+};
 
 /** Returns a timestamp after every `previousTimestamps` value, even if the device clock is behind. */
 const advanceTimestamp = (now: number, ...previousTimestamps: number[]): number =>
@@ -32,17 +39,18 @@ export const applyEdits = (
 	for (const edit of edits) {
 		const previous = recordsByKey.get(getRecordKey(edit));
 		const isCreation = !previous || (previous.value === null && edit.value !== null);
+		const editedAt = advanceTimestamp(now, previous?.editedAt ?? 0);
 		recordsByKey.set(getRecordKey(edit), {
 			...edit,
-			createdAt: isCreation ? advanceTimestamp(now, previous?.createdAt ?? 0) : previous.createdAt,
-			editedAt: advanceTimestamp(now, previous?.editedAt ?? 0),
+			createdAt: isCreation ? editedAt : previous.createdAt,
+			editedAt,
 			editId,
 		});
 	}
 	return [...recordsByKey.values()];
 };
 
-/** Keeps the winning revision of each record. The operation is commutative, associative and idempotent. */
+/** Keeps the winning revision of each record. The order of the arguments does not matter. */
 export const mergeRecords = (
 	first: SettingsRecord[],
 	second: SettingsRecord[],
@@ -50,9 +58,7 @@ export const mergeRecords = (
 	const recordsByKey = indexRecords(first);
 	for (const record of second) {
 		const current = recordsByKey.get(getRecordKey(record));
-		if (!current || compareRevisions(record, current) > 0) {
-			recordsByKey.set(getRecordKey(record), record);
-		}
+		recordsByKey.set(getRecordKey(record), current ? mergeRevisions(current, record) : record);
 	}
 	return [...recordsByKey.values()].sort((left, right) =>
 		compareStrings(getRecordKey(left), getRecordKey(right)),
@@ -72,13 +78,13 @@ export const importRecords = (
 	liveRecords.forEach((record, index) => {
 		const previous = recordsByKey.get(getRecordKey(record));
 		// Adding `index` preserves creation order, which is the default display order.
-		const createdAt = advanceTimestamp(now + index, record.createdAt, previous?.createdAt ?? 0);
+		const createdAt = advanceTimestamp(now + index, record.editedAt, previous?.editedAt ?? 0);
 		recordsByKey.set(getRecordKey(record), { ...record, createdAt, editedAt: createdAt, editId });
 	});
 	return [...recordsByKey.values()];
 };
 
-type ImportChange = { record: SettingsRecord; isNew: boolean };
+export type ImportChange = { record: SettingsRecord; isNew: boolean };
 
 const getComparableValue = (record: SettingsRecord, settings: PortableSettings): unknown =>
 	record.kind === "service" && record.value

@@ -71,7 +71,26 @@ export type UnraidArray = {
 	disks: Disk[];
 };
 
-export type ArrayFaults = { missingCount: number };
+export type ArrayFaults = {
+	missingCount: number;
+	/** Includes the parity slots that have no disk assigned. */
+	disabledCount: number;
+	parityErrorCount: number;
+};
+
+const PARITY_SLOT_COUNT = 2;
+
+/** Unraid omits a slot without a device from its disk lists, so only the counters reveal such a disk. */
+export const countUnlistedDisks = ({ disks }: UnraidArray, faults: ArrayFaults): number => {
+	const emptyParitySlotCount =
+		PARITY_SLOT_COUNT - disks.filter((disk) => disk.role === "parity").length;
+	const listedFaultCount = disks.filter(
+		(disk) => disk.health === "missing" || disk.health === "faulty",
+	).length;
+	return (
+		Math.max(faults.missingCount, faults.disabledCount - emptyParitySlotCount) - listedFaultCount
+	);
+};
 
 export type Share = { name: string; usage: StorageUsage | null };
 

@@ -2,6 +2,7 @@ import {
 	ENTITLEMENT_SOURCES,
 	type Entitlement,
 	getEntitlementSource,
+	readOriginalVersion,
 } from "@reelhand/models/entitlement";
 import * as yup from "yup";
 import type { Billing } from "./ports";
@@ -24,7 +25,7 @@ export const storedEntitlement = defineStoredValue(
 export type BillingOutcome =
 	"unlocked" | "cancelled" | "pending" | "failed" | "nothingToRestore" | "unavailable";
 
-/** Only a receipt changes the entitlement, so a missing receipt never locks an unlocked user. */
+/** A missing or unreadable receipt changes nothing, so it never locks an unlocked user. */
 const applyReceipt = async (
 	runtime: Runtime,
 	billing: Billing,
@@ -33,11 +34,7 @@ const applyReceipt = async (
 	const receipt = await billing.getReceipt();
 	if (receipt) {
 		const source = getEntitlementSource(receipt, firstFreeVersion);
-		const isLegacyUnconfirmed =
-			source === "none" &&
-			receipt.originalVersion === null &&
-			readStoredValue(runtime, storedEntitlement).source === "legacy";
-		if (!isLegacyUnconfirmed) {
+		if (source !== "none" || readOriginalVersion(receipt)) {
 			writeStoredValue(runtime, storedEntitlement, {
 				unlocked: source !== "none",
 				source,

@@ -41,5 +41,22 @@ export const describeQueueFacts = (queue: DownloaderQueue): string =>
 		queue.freeBytes !== null && t("values.freeSpace", { size: formatFileSize(queue.freeBytes) }),
 	);
 
+const COMMON_REASONS = [
+	[/^Sample$|is a sample$/i, "sample"],
+	[/^Not an? .*upgrade/i, "notAnUpgrade"],
+	[/^No files found are eligible/i, "noFiles"],
+	[
+		/Unable to parse|Unknown (movie|series)|title mismatch|matched to (movie|series) by ID/i,
+		"unmatched",
+	],
+	[/stalled/i, "stalled"],
+] as const;
+
+const simplifyReason = (message: string): string => {
+	const reason = COMMON_REASONS.find(([pattern]) => pattern.test(message));
+	return reason ? t(`downloads.reason.${reason[1]}`) : message;
+};
+
+/** Puts the managers' common reasons in plain words, and passes the others on. */
 export const describeBlockReason = (download: Download): string =>
-	download.messages.join("\n") || t("downloads.noReason");
+	[...new Set(download.messages.map(simplifyReason))].join("\n") || t("downloads.noReason");

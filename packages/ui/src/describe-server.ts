@@ -75,10 +75,8 @@ export const describeProblem = (problem: Problem): { title: string; detail: stri
 				detail: joinFacts(name, describeTemperature(problem.disk)),
 			};
 		case "unlistedDisksMissing":
-			return {
-				title: t("server.problem.unlistedDisksMissing", { count: problem.count }),
-				detail: name,
-			};
+		case "parityErrors":
+			return { title: t(`server.problem.${problem.type}`, { count: problem.count }), detail: name };
 		case "containerStopped":
 			return {
 				title: t("server.problem.containerStopped", { name: problem.container.name }),

@@ -2,24 +2,28 @@ import { addDaysToDay, getLocalDay, parseLocalDay } from "@reelhand/models/dates
 import { DAY_MS } from "@reelhand/models/units";
 import { t } from "@reelhand/translations";
 
-const timeFormat = new Intl.DateTimeFormat(undefined, { timeStyle: "short" });
-const dateFormat = new Intl.DateTimeFormat(undefined, {
-	day: "numeric",
-	month: "short",
-	year: "numeric",
-});
-const shortDateFormat = new Intl.DateTimeFormat(undefined, {
-	weekday: "short",
-	day: "numeric",
-	month: "short",
-});
-const longDateFormat = new Intl.DateTimeFormat(undefined, {
-	weekday: "long",
-	day: "numeric",
-	month: "long",
-});
-const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: "short" });
-const monthFormat = new Intl.DateTimeFormat(undefined, { month: "long", year: "numeric" });
+/** Caches the formatter, which is slow to construct, but replaces it when the device changes time zone. */
+const createDateFormat = (
+	options: Intl.DateTimeFormatOptions,
+): { format: (time: number | Date) => string } => {
+	let cached: { offset: number; formatter: Intl.DateTimeFormat } | undefined;
+	return {
+		format: (time) => {
+			const offset = new Date().getTimezoneOffset();
+			if (cached?.offset !== offset) {
+				cached = { offset, formatter: new Intl.DateTimeFormat(undefined, options) };
+			}
+			return cached.formatter.format(time);
+		},
+	};
+};
+
+const timeFormat = createDateFormat({ timeStyle: "short" });
+const dateFormat = createDateFormat({ day: "numeric", month: "short", year: "numeric" });
+const shortDateFormat = createDateFormat({ weekday: "short", day: "numeric", month: "short" });
+const longDateFormat = createDateFormat({ weekday: "long", day: "numeric", month: "long" });
+const weekdayFormat = createDateFormat({ weekday: "short" });
+const monthFormat = createDateFormat({ month: "long", year: "numeric" });
 
 export const formatTime = (time: number): string => timeFormat.format(time);
 

@@ -1,6 +1,5 @@
 import { type Download, getDownloadPercent, isDownloadBlocked } from "@reelhand/models/downloads";
-import { createDownloadsQuery } from "@reelhand/state/downloads/queries";
-import { useCompositeQuery } from "@reelhand/state/query/hooks";
+import { useDownloads } from "@reelhand/state/downloads/use-downloads";
 import { getServiceName, useSettings } from "@reelhand/state/settings/store";
 import {
 	describeBlockReason,
@@ -37,7 +36,7 @@ const DownloadRow = ({ download }: { download: Download }): ReactElement => (
 export const DownloadsPage = (): ReactElement => {
 	const { t } = useTranslation();
 	const settings = useSettings();
-	const { data, statuses } = useCompositeQuery(createDownloadsQuery(settings.services));
+	const { data, statuses } = useDownloads(settings.services);
 	return (
 		<>
 			{data.downloaderQueues.length === 0 && <Heading title={t("common.tab.downloads")} />}

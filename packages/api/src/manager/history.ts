@@ -1,10 +1,12 @@
 import type { HistoryEvent, HistoryEventType, HistoryPage } from "@reelhand/models/history";
+import { foldPackEvents } from "@reelhand/models/history";
 import type { Service } from "@reelhand/models/service";
 import { getTitleKind } from "@reelhand/models/title";
 import type { ReadConnection } from "../http/connection";
 import { HISTORY_PAGE_SIZE } from "../paging";
 import {
 	mapRows,
+	readArray,
 	readMapped,
 	readNumber,
 	readPositiveNumber,
@@ -48,7 +50,7 @@ const mapHistoryEvent = (service: Service, row: WireRecord): HistoryEvent | null
 		occurredAt,
 		name: readRedactedString(row.sourceTitle) ?? "",
 		title: mapTitleSummary(service, row[getTitleKind(service)]),
-		episode: readEpisodeNumber(row.episode),
+		episodes: readArray([row.episode], readEpisodeNumber),
 		quality: readQualityName(row),
 		sizeBytes: readPositiveNumber(size),
 		failureMessage: type === "failed" ? readRedactedString(message) : null,
@@ -88,7 +90,7 @@ export const fetchTitleHistory = async (
 		{ [idField]: remoteId },
 		"lookup",
 	);
-	return mapRows(rows, (row) => mapHistoryEvent(connection.service, row))
-		.items.sort((first, second) => second.occurredAt - first.occurredAt)
+	return foldPackEvents(mapRows(rows, (row) => mapHistoryEvent(connection.service, row)).items)
+		.sort((first, second) => second.occurredAt - first.occurredAt)
 		.slice(0, MAX_TITLE_EVENT_COUNT);
 };

@@ -89,7 +89,7 @@ export const fetchManagerQueue = async (
 	return mapRows(rows, (row) => mapQueueRow(connection.service, row));
 };
 
-/** With `blocklist` set, the manager also searches for a replacement. */
+/** With `blocklist` set, the manager searches for a replacement and by default deletes the data. */
 export const removeQueueRow = async (
 	connection: WriteConnection,
 	rowId: number,

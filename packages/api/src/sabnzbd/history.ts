@@ -77,7 +77,7 @@ const mapFinishedJob = (serviceId: string, row: WireRecord): HistoryEvent | null
 		occurredAt: (readNumber(row.completed) ?? 0) * SECOND_MS,
 		name: readRedactedString(row.name) ?? id,
 		title: null,
-		episode: null,
+		episodes: [],
 		quality: null,
 		sizeBytes: readPositiveNumber(row.bytes),
 		failureMessage: readRedactedString(row.fail_message),

@@ -109,9 +109,14 @@ export const fetchUnraidArray = (connection: ReadConnection): Promise<UnraidArra
 	});
 
 export const fetchArrayFaults = (connection: ReadConnection): Promise<ArrayFaults> =>
-	runUnraidQuery(connection, { document: "arrayFaults", resource: "VARS" }, (data) => ({
-		missingCount: readNumber(requireRecord(data.vars).mdNumMissing) ?? 0,
-	}));
+	runUnraidQuery(connection, { document: "arrayFaults", resource: "VARS" }, (data) => {
+		const { mdNumMissing, mdNumDisabled, sbSyncErrs } = requireRecord(data.vars);
+		return {
+			missingCount: readNumber(mdNumMissing) ?? 0,
+			disabledCount: readNumber(mdNumDisabled) ?? 0,
+			parityErrorCount: readNumber(sbSyncErrs) ?? 0,
+		};
+	});
 
 const mapShare = (row: WireRecord): Share | null => {
 	const name = readString(row.name);

@@ -71,7 +71,7 @@ export const fetchUnraidMetrics = (connection: ReadConnection): Promise<UnraidMe
 const mapNotification = (row: WireRecord): UnraidNotification | null => {
 	const id = readString(row.id);
 	const subject = readString(row.subject) ?? readString(row.title);
-	if (!id || !subject || row.importance === "INFO") {
+	if (!id || !subject) {
 		return null;
 	}
 	return {
@@ -86,11 +86,10 @@ const mapNotification = (row: WireRecord): UnraidNotification | null => {
 export const fetchUnraidNotifications = (
 	connection: ReadConnection,
 ): Promise<UnraidNotification[]> =>
-	runUnraidQuery(
-		connection,
-		{ document: "notifications", resource: "NOTIFICATIONS" },
-		(data) => mapRows(readRecord(data.notifications).list, mapNotification).items,
-	);
+	runUnraidQuery(connection, { document: "notifications", resource: "NOTIFICATIONS" }, (data) => {
+		const { alerts, warnings } = readRecord(data.notifications);
+		return [alerts, warnings].flatMap((rows) => mapRows(rows, mapNotification).items);
+	});
 
 export const archiveUnraidNotification = (connection: WriteConnection, id: string): Promise<void> =>
 	runUnraidMutation(connection, { document: "archiveNotification", resource: "NOTIFICATIONS", id });

@@ -30,7 +30,7 @@ export const createDownloaderCommand = (
 	invalidatedQueries: ["queue", "history", "warnings"],
 });
 
-/** Removes `download` from its manager's queue and from its downloader's. */
+/** Returns commands to run in order. The downloader's is first, so a failure cannot leave an untracked job. */
 export const createRemoveDownloadCommands = (
 	{ managerRow, queuedJob }: Download,
 	options: QueueRemovalOptions,
@@ -71,7 +71,7 @@ export const createRemoveDownloadCommands = (
 					],
 				},
 			]
-		: [rowCommand, ...jobCommands];
+		: [...jobCommands, rowCommand];
 };
 
 export const createStartDelayedCommand = (serviceId: string, rowId: number): Command => ({

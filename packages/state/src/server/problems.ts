@@ -5,11 +5,13 @@ import {
 	type Service,
 	type ServiceHealth,
 } from "@reelhand/models/service";
+import { hasErrorKind, isConnectionError, isCredentialError } from "@reelhand/models/service-error";
 import { useMemo } from "react";
 import { createDownloadsQuery, createWarningsQuery } from "../downloads/queries";
 import type { CompositeQuery } from "../query/descriptor";
 import { type QueryResult, useCompositeQuery } from "../query/hooks";
 import type { QueryStatus } from "../query/status";
+import { listFailures, type QueryFailure } from "../query/status";
 import { findServiceHealth, storedHealth } from "../services/health";
 import { useSettings } from "../settings/store";
 import { useStoredValue } from "../storage/stored-value";
@@ -76,6 +78,16 @@ export const useProblems = (): QueryResult<Problem[]> => {
 	);
 };
 
-/** A feature that the owner has switched off has nothing to check, so it is not a failure. */
-export const haveChecksFailed = (statuses: Pick<QueryStatus, "error">[]): boolean =>
-	statuses.some(({ error }) => error && error.kind !== "featureDisabled");
+/**
+ * Lists the checks that failed while their service is working. A failed service is a problem of its
+ * own, and a feature that is switched off has nothing to check.
+ */
+export const listFailedChecks = (statuses: QueryStatus[]): QueryFailure[] =>
+	listFailures(
+		statuses.filter(
+			({ error }) =>
+				!isConnectionError(error) &&
+				!isCredentialError(error) &&
+				!hasErrorKind(error, "featureDisabled"),
+		),
+	);

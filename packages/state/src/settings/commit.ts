@@ -25,7 +25,7 @@ const discardServiceData = (runtime: Runtime, serviceId: string): void => {
 
 const cleanUpReplacedService = (runtime: Runtime, previous: Service): void => {
 	const current = findService(getSettings(runtime), previous.id);
-	if (current?.secretsRef !== previous.secretsRef) {
+	if (!getSettings(runtime).services.some(({ secretsRef }) => secretsRef === previous.secretsRef)) {
 		removeMirroredValue(runtime.ports.secretStore, previous.secretsRef);
 	}
 	// Another base URL may be another server, whose ids mean different things.

@@ -4,6 +4,7 @@ import {
 	type SyncGroup,
 	uploadSyncBlob,
 } from "@reelhand/api/sync";
+import { adoptServiceIds } from "@reelhand/models/service-identity";
 import type { PortableSettings } from "@reelhand/models/settings";
 import { mergeRecords } from "@reelhand/models/settings-merge";
 import { SyncError } from "@reelhand/models/sync-error";
@@ -14,8 +15,6 @@ import { VaultError } from "@reelhand/vault/vault-error";
 import { dequal } from "dequal";
 import type { Runtime } from "../runtime";
 import { commitSettings, readPortableSettings } from "../settings/commit";
-import { storedRecords } from "../settings/store";
-import { readStoredValue } from "../storage/stored-value";
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -40,22 +39,27 @@ const decryptBlob = async (
 	}
 };
 
+/** Only `create` uploads where the group has no blob. Only `join` matches services by their address. */
+type ExchangeMode = "create" | "join" | "update";
+
 const mergeAndUpload = async (
 	runtime: Runtime,
 	membership: SyncMembership,
-	canCreateGroup: boolean,
+	mode: ExchangeMode,
 ): Promise<void> => {
 	const { transport, cipher } = runtime.ports;
 	const group = getSyncGroup(membership);
 	const { encryptionKey } = deriveSyncKeys(membership.code);
 	const blob = await downloadSyncBlob(transport, group);
-	if (!blob && !canCreateGroup) {
+	if (!blob && mode !== "create") {
 		throw new SyncError("groupNotFound");
 	}
 	const remote = blob && (await decryptBlob(cipher, encryptionKey, blob));
-	if (remote && !dequal(remote, readPortableSettings(runtime))) {
+	const local = readPortableSettings(runtime);
+	if (remote && !dequal(remote, local)) {
+		const { records } = mode === "join" ? adoptServiceIds(local, remote) : local;
 		commitSettings(runtime, {
-			records: mergeRecords(readStoredValue(runtime, storedRecords), remote.records),
+			records: mergeRecords(records, remote.records),
 			secrets: remote.secrets,
 		});
 	}
@@ -74,11 +78,11 @@ const mergeAndUpload = async (
 export const exchangeSettings = async (
 	runtime: Runtime,
 	membership: SyncMembership,
-	canCreateGroup: boolean,
+	mode: ExchangeMode,
 ): Promise<void> => {
 	for (let attempt = 1; ; attempt++) {
 		try {
-			return await mergeAndUpload(runtime, membership, canCreateGroup);
+			return await mergeAndUpload(runtime, membership, mode);
 		} catch (error) {
 			const isConflict = error instanceof SyncError && error.kind === "conflict";
 			if (!isConflict || attempt === MAX_ATTEMPT_COUNT) {

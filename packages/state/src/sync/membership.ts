@@ -77,7 +77,7 @@ export const synchronizeSettings = (
 			await exchangeSettings(
 				runtime,
 				requireSyncMembership(runtime),
-				recreateGroup || state.lastSyncedAt === null,
+				recreateGroup || state.lastSyncedAt === null ? "create" : "update",
 			);
 			writeStoredValue(runtime, storedSyncState, {
 				enabled: true,
@@ -97,7 +97,7 @@ export const createSyncGroup = (runtime: Runtime, serverUrl: string): Promise<vo
 /** Rejects with a `SyncError`, and leaves sync off, unless the first exchange succeeds. */
 export const joinSyncGroup = (runtime: Runtime, membership: SyncMembership): Promise<void> =>
 	getOperationQueue(runtime)(async () => {
-		await exchangeSettings(runtime, membership, false);
+		await exchangeSettings(runtime, membership, "join");
 		storeMembership(runtime, membership, Date.now());
 	});
 

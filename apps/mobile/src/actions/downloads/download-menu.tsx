@@ -2,7 +2,6 @@ import { JOB_PRIORITIES } from "@reelhand/models/downloader";
 import { type Download, isDownloadBlocked } from "@reelhand/models/downloads";
 import {
 	createDownloaderCommand,
-	createRemoveDownloadCommands,
 	createStartDelayedCommand,
 } from "@reelhand/state/downloads/commands";
 import { createCategoriesQuery } from "@reelhand/state/downloads/queries";
@@ -12,9 +11,7 @@ import { t } from "@reelhand/translations";
 import { describeBlockReason, getDownloadName } from "@reelhand/ui/describe-download";
 import {
 	AscendingIcon,
-	BlockIcon,
 	CategoryIcon,
-	DeleteIcon,
 	DownloadIcon,
 	PauseIcon,
 	PlayIcon,
@@ -22,44 +19,13 @@ import {
 } from "@reelhand/ui/icons";
 import { router } from "expo-router";
 import { Banner } from "../../components/banner";
-import { openConfirmation } from "../../components/sheet/confirmation";
 import { openMenu } from "../../components/sheet/menu";
 import { createOptions } from "../../components/sheet/picker";
 import type { IconAction } from "../action";
-import { createCommandAction, submitCommands } from "../commands";
+import { createCommandAction } from "../commands";
 import { createDetailsAction } from "../navigation";
 import { createCategoryOptions, createOperationPickerAction } from "./operation-picker";
-
-const createRemoveAction = (
-	runtime: Runtime,
-	download: Download,
-	blocklist: boolean,
-): IconAction => {
-	const label = blocklist ? t("downloads.blocklist") : t("common.delete");
-	const name = getDownloadName(download);
-	return {
-		label,
-		icon: blocklist ? BlockIcon : DeleteIcon,
-		isDestructive: !blocklist,
-		writesTo: download.serviceIds,
-		onPress: () =>
-			openConfirmation({
-				title: blocklist ? t("downloads.blocklistTitle") : t("downloads.deleteTitle"),
-				message: blocklist
-					? t("downloads.blocklistMessage", { name })
-					: t("downloads.deleteMessage", { name }),
-				optionLabel: download.queuedJob
-					? t("downloads.deleteData")
-					: t("downloads.deleteFromClient"),
-				confirmLabel: label,
-				onConfirm: (deleteData) =>
-					submitCommands(
-						runtime,
-						createRemoveDownloadCommands(download, { deleteData, blocklist }),
-					),
-			}),
-	};
-};
+import { createBlocklistAction, createDeleteDownloadAction } from "./remove-actions";
 
 export const createJobPauseAction = (
 	runtime: Runtime,
@@ -120,7 +86,10 @@ const createManagerActions = (runtime: Runtime, download: Download): IconAction[
 	};
 	const canImport =
 		download.state === "blocked" && download.remainingBytes === 0 && downloadId !== null;
-	return [...(canImport ? [importAction] : []), createRemoveAction(runtime, download, true)];
+	return [
+		...(canImport ? [importAction] : []),
+		...(download.title ? [createBlocklistAction(runtime, download, serviceId)] : []),
+	];
 };
 
 export const openDownloadMenu = (runtime: Runtime, download: Download): void =>
@@ -134,7 +103,12 @@ export const openDownloadMenu = (runtime: Runtime, download: Download): void =>
 			...(download.queuedJob ? createJobActions(runtime, download.queuedJob) : []),
 			...createManagerActions(runtime, download),
 			download.title && createDetailsAction(download.title),
-			(download.managerRow || download.queuedJob) && createRemoveAction(runtime, download, false),
+			createDeleteDownloadAction(runtime, download),
 		],
-		isDownloadBlocked(download) && <Banner tone="danger" message={describeBlockReason(download)} />,
+		isDownloadBlocked(download) && (
+			<Banner
+				tone="danger"
+				message={download.messages.join("\n") || describeBlockReason(download)}
+			/>
+		),
 	);

@@ -1,5 +1,4 @@
-import { createDownloadsQuery } from "@reelhand/state/downloads/queries";
-import { useCompositeQuery } from "@reelhand/state/query/hooks";
+import { useDownloads } from "@reelhand/state/downloads/use-downloads";
 import { getServiceName, useSettings } from "@reelhand/state/settings/store";
 import type { TitleDetails } from "@reelhand/state/titles/details";
 import { Fragment, type ReactNode } from "react";
@@ -13,7 +12,7 @@ export const Holdings = ({ holdings }: Pick<TitleDetails, "holdings">): ReactNod
 		(service) =>
 			service.type === "downloader" || holdings.some(({ item }) => item.serviceId === service.id),
 	);
-	const { data: downloads } = useCompositeQuery(createDownloadsQuery(queueServices));
+	const { data: downloads } = useDownloads(queueServices);
 	return holdings.map(({ item, copy }) => (
 		<Fragment key={item.serviceId}>
 			<CopyCard

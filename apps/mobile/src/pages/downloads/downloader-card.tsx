@@ -3,6 +3,7 @@ import type { Service } from "@reelhand/models/service";
 import { createDownloaderCommand } from "@reelhand/state/downloads/commands";
 import { createCategoriesQuery } from "@reelhand/state/downloads/queries";
 import { useServiceQuery } from "@reelhand/state/query/hooks";
+import type { QueryStatus } from "@reelhand/state/query/status";
 import { useRuntime } from "@reelhand/state/runtime-context";
 import { describeQueueActivity, describeQueueFacts } from "@reelhand/ui/describe-download";
 import { MoreIcon, PauseIcon, PlayIcon, WarningIcon } from "@reelhand/ui/icons";
@@ -20,9 +21,13 @@ import { Sparkline } from "../../primitives/sparkline";
 import { HStack, VStack, WrapStack } from "../../primitives/stack";
 import { Caption } from "../../primitives/text";
 
-type Props = { service: Service; queue: DownloaderQueue | undefined; updatedAt: number | null };
+type Props = { service: Service; queue: DownloaderQueue | undefined; status: QueryStatus };
 
-export const DownloaderCard = ({ service, queue, updatedAt }: Props): ReactElement => {
+export const DownloaderCard = ({
+	service,
+	queue,
+	status: { updatedAt, error },
+}: Props): ReactElement => {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	// Loaded here so that a job's Category menu opens without a request.
@@ -41,7 +46,7 @@ export const DownloaderCard = ({ service, queue, updatedAt }: Props): ReactEleme
 					<VStack gap={0} isFlexible>
 						<Caption numberOfLines={1}>{service.name}</Caption>
 						<SkeletonText variant="heading" numberOfLines={1}>
-							{queue && describeQueueActivity(queue)}
+							{error ? t("downloads.speedUnknown") : queue && describeQueueActivity(queue)}
 						</SkeletonText>
 					</VStack>
 					<Button size="small" {...pauseAction} isDisabled={!queue} />
@@ -54,7 +59,10 @@ export const DownloaderCard = ({ service, queue, updatedAt }: Props): ReactEleme
 				</HStack>
 				<Sparkline key={String(!queue)} value={queue?.bytesPerSecond ?? 0} sampledAt={updatedAt} />
 				<SkeletonText variant="caption" color="neutral">
-					{queue && describeQueueFacts(queue)}
+					{queue &&
+						describeQueueFacts(
+							error ? { ...queue, secondsLeft: null, pauseSecondsLeft: null } : queue,
+						)}
 				</SkeletonText>
 				{queue && queue.warningCount > 0 && (
 					<WrapStack>

@@ -5,7 +5,7 @@ import { createHistoryQuery } from "@reelhand/state/downloads/queries";
 import { useCompositeQuery } from "@reelhand/state/query/hooks";
 import { isAnyLoading } from "@reelhand/state/query/status";
 import { useRuntime } from "@reelhand/state/runtime-context";
-import { formatEpisodeNumber } from "@reelhand/ui/describe-title";
+import { formatEpisodeRange } from "@reelhand/ui/describe-title";
 import { formatFileSize, joinFacts } from "@reelhand/ui/format-number";
 import { ClockIcon, RefreshIcon } from "@reelhand/ui/icons";
 import { type ReactElement, type ReactNode, useState } from "react";
@@ -34,7 +34,7 @@ const HistoryRow = ({ event }: { event: HistoryEvent }): ReactElement => {
 			role="link"
 			title={title?.name ?? event.name}
 			subtitle={joinFacts(
-				event.episode && formatEpisodeNumber(event.episode),
+				formatEpisodeRange(event.episodes),
 				event.quality,
 				event.sizeBytes && formatFileSize(event.sizeBytes),
 			)}

@@ -1,8 +1,7 @@
 import { filterServices, type Service } from "@reelhand/models/service";
-import { createDownloadsQuery } from "@reelhand/state/downloads/queries";
-import { useCompositeQuery } from "@reelhand/state/query/hooks";
+import { useDownloads } from "@reelhand/state/downloads/use-downloads";
 import { DownloadIcon } from "@reelhand/ui/icons";
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ListBody } from "../../components/screen/list-body";
 import { WrapStack } from "../../primitives/stack";
@@ -15,9 +14,7 @@ type Props = { services: Service[]; serviceId: string | null; serviceFilter: Rea
 export const QueueView = ({ services, serviceId, serviceFilter }: Props): ReactElement => {
 	const { t } = useTranslation();
 	// All queues load whatever the filter, because a downloader's job gets its title from a manager's row.
-	const { data, statuses } = useCompositeQuery(
-		useMemo(() => createDownloadsQuery(services), [services]),
-	);
+	const { data, statuses } = useDownloads(services);
 	const downloads = serviceId
 		? data.items.filter((download) => download.serviceIds.includes(serviceId))
 		: data.items;
@@ -29,12 +26,7 @@ export const QueueView = ({ services, serviceId, serviceFilter }: Props): ReactE
 		return (
 			status &&
 			(queue || !status.error) && (
-				<DownloaderCard
-					key={service.id}
-					service={service}
-					queue={queue}
-					updatedAt={status.updatedAt}
-				/>
+				<DownloaderCard key={service.id} service={service} queue={queue} status={status} />
 			)
 		);
 	});

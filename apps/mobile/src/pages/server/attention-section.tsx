@@ -1,12 +1,12 @@
 import type { Problem } from "@reelhand/models/problems";
 import type { QueryResult } from "@reelhand/state/query/hooks";
-import { isAnyLoading, type QueryStatus } from "@reelhand/state/query/status";
+import { isAnyLoading } from "@reelhand/state/query/status";
 import { useRuntime } from "@reelhand/state/runtime-context";
-import { haveChecksFailed } from "@reelhand/state/server/problems";
-import { t } from "@reelhand/translations";
+import { listFailedChecks } from "@reelhand/state/server/problems";
+import { getServiceName, useSettings } from "@reelhand/state/settings/store";
+import { describeServiceError } from "@reelhand/ui/describe-error";
 import { describeProblem } from "@reelhand/ui/describe-server";
 import { CriticalIcon, WarningIcon } from "@reelhand/ui/icons";
-import type { StatusDescription } from "@reelhand/ui/statuses";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { createRemedyAction } from "../../actions/server/remedies";
@@ -47,25 +47,31 @@ export const AttentionSection = ({
 	statuses,
 }: QueryResult<Problem[]>): ReactNode => {
 	const { t } = useTranslation();
+	const settings = useSettings();
+	const failureCauses = listFailedChecks(statuses).map(({ serviceId, error }) =>
+		describeServiceError(error, getServiceName(settings, serviceId)),
+	);
+	const failureBanner = failureCauses.length > 0 && (
+		<Banner
+			tone="neutral"
+			message={t("server.checksIncomplete")}
+			detail={failureCauses.join("\n")}
+		/>
+	);
 	if (problems.length > 0) {
 		return (
-			<Section title={t("server.needsAttention")}>
-				{problems.map((problem) => (
-					<ProblemRow key={problem.key} problem={problem} />
-				))}
-			</Section>
+			<>
+				<Section title={t("server.needsAttention")}>
+					{problems.map((problem) => (
+						<ProblemRow key={problem.key} problem={problem} />
+					))}
+				</Section>
+				{failureBanner}
+			</>
 		);
 	}
-	const verdict = describeProblemCheck(statuses);
-	return <Banner tone={verdict.tone} message={verdict.label} />;
-};
-
-/** Says that all is well only if every check has answered. */
-const describeProblemCheck = (statuses: QueryStatus[]): StatusDescription => {
 	if (isAnyLoading(statuses)) {
-		return { tone: "neutral", label: t("server.checking") };
+		return <Banner tone="neutral" message={t("server.checking")} />;
 	}
-	return haveChecksFailed(statuses)
-		? { tone: "neutral", label: t("server.checksIncomplete") }
-		: { tone: "success", label: t("server.allWell") };
+	return failureBanner || <Banner tone="success" message={t("server.allWell")} />;
 };

@@ -1,13 +1,16 @@
 import type { ManagerBackup } from "@reelhand/models/manager-system";
 import { filterServices, MANAGER_TYPES, type Service } from "@reelhand/models/service";
-import { ServiceError } from "@reelhand/models/service-error";
 import { useCurrentTime } from "@reelhand/state/clock";
-import { useServiceQuery } from "@reelhand/state/query/hooks";
+import { useServiceQueries, useServiceQuery } from "@reelhand/state/query/hooks";
 import { getOldestUpdateTime, isAnyLoading } from "@reelhand/state/query/status";
-import { useRuntime } from "@reelhand/state/runtime-context";
+import { useRuntime, useRuntimeAtom } from "@reelhand/state/runtime-context";
 import { createBackupCommand } from "@reelhand/state/server/commands";
 import { createBackupsQuery, createBootDeviceQuery } from "@reelhand/state/server/queries";
-import { type RestoreOutcome, restoreBackupAndReconnect } from "@reelhand/state/server/restore";
+import {
+	type RestoreState,
+	restoreBackupAndReconnect,
+	restoreStatesAtom,
+} from "@reelhand/state/server/restore";
 import { useServices } from "@reelhand/state/settings/store";
 import { describeServiceError } from "@reelhand/ui/describe-error";
 import { describeUsage } from "@reelhand/ui/describe-server";
@@ -15,7 +18,7 @@ import { formatFileSize, joinFacts } from "@reelhand/ui/format-number";
 import { formatMoment } from "@reelhand/ui/format-time";
 import { AddIcon } from "@reelhand/ui/icons";
 import type { StatusTone } from "@reelhand/ui/tokens";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { createCommandAction } from "../../actions/commands";
 import { showError } from "../../actions/feedback";
@@ -30,10 +33,9 @@ import { FailureBanners } from "../../components/query-failures";
 import { Row, SkeletonRows } from "../../components/row";
 import { ScrollBody } from "../../components/screen/scroll-body";
 import { Section } from "../../components/section";
-import { VStack } from "../../primitives/stack";
 import { Caption } from "../../primitives/text";
 
-const RESTORE_TONES: Record<RestoreOutcome | "restoring", StatusTone> = {
+const RESTORE_TONES: Record<RestoreState, StatusTone> = {
 	restoring: "neutral",
 	reconnected: "success",
 	keyChanged: "warning",
@@ -45,17 +47,13 @@ const ManagerBackups = ({ service }: { service: Service }): ReactElement => {
 	const runtime = useRuntime();
 	const now = useCurrentTime();
 	const { data: backups = [], statuses } = useServiceQuery(createBackupsQuery(service.id));
-	const [restoreState, setRestoreState] = useState<RestoreOutcome | "restoring">();
+	const restoreState = useRuntimeAtom(restoreStatesAtom)[service.id];
 	const isRestoring = restoreState === "restoring";
 
 	const restoreBackup = async (backup: ManagerBackup): Promise<void> => {
-		setRestoreState("restoring");
-		const result = await restoreBackupAndReconnect(runtime, service.id, backup.id);
-		if (result instanceof ServiceError) {
-			setRestoreState(undefined);
-			showError(describeServiceError(result, service.name));
-		} else {
-			setRestoreState(result);
+		const error = await restoreBackupAndReconnect(runtime, service.id, backup.id);
+		if (error) {
+			showError(describeServiceError(error, service.name));
 		}
 	};
 	const backupAction = createCommandAction(
@@ -69,15 +67,13 @@ const ManagerBackups = ({ service }: { service: Service }): ReactElement => {
 			title={service.name}
 			control={<Button size="small" {...backupAction} isDisabled={isRestoring} />}
 		>
-			<VStack>
-				{restoreState && (
-					<Banner
-						tone={RESTORE_TONES[restoreState]}
-						message={t(`server.restore.state.${restoreState}`, { name: service.name })}
-					/>
-				)}
-				{!isRestoring && <FailureBanners statuses={statuses} />}
-			</VStack>
+			{restoreState && (
+				<Banner
+					tone={RESTORE_TONES[restoreState]}
+					message={t(`server.restore.state.${restoreState}`, { name: service.name })}
+				/>
+			)}
+
 			{isAnyLoading(statuses) && <SkeletonRows count={3} />}
 			{backups.map((backup) => (
 				<Row
@@ -110,7 +106,6 @@ const FlashBackup = ({ service }: { service: Service }): ReactElement => {
 	const { data: device, statuses } = useServiceQuery(createBootDeviceQuery(service.id));
 	return (
 		<Section title={service.name}>
-			<FailureBanners statuses={statuses} />
 			{isAnyLoading(statuses) && <SkeletonRows count={1} />}
 			{device && (
 				<Row
@@ -129,12 +124,19 @@ const FlashBackup = ({ service }: { service: Service }): ReactElement => {
 
 export const BackupsView = (): ReactElement => {
 	const services = useServices();
+	const servers = filterServices(services, ["server"]);
+	const managers = filterServices(services, MANAGER_TYPES);
+	const { statuses } = useServiceQueries<unknown>([
+		...servers.map(({ id }) => createBootDeviceQuery(id)),
+		...managers.map(({ id }) => createBackupsQuery(id)),
+	]);
 	return (
-		<ScrollBody>
-			{filterServices(services, ["server"]).map((service) => (
+		<ScrollBody statuses={statuses}>
+			<FailureBanners statuses={statuses} />
+			{servers.map((service) => (
 				<FlashBackup key={service.id} service={service} />
 			))}
-			{filterServices(services, MANAGER_TYPES).map((service) => (
+			{managers.map((service) => (
 				<ManagerBackups key={service.id} service={service} />
 			))}
 		</ScrollBody>

@@ -1,9 +1,13 @@
 import type { Service } from "@reelhand/models/service";
 import { hasErrorKind } from "@reelhand/models/service-error";
-import { useServiceQuery } from "@reelhand/state/query/hooks";
+import { useServiceQueries, useServiceQuery } from "@reelhand/state/query/hooks";
 import { listUnavailable } from "@reelhand/state/query/status";
 import { useProblems } from "@reelhand/state/server/problems";
-import { createUnraidInfoQuery } from "@reelhand/state/server/queries";
+import {
+	createMetricsQuery,
+	createSharesQuery,
+	createUnraidInfoQuery,
+} from "@reelhand/state/server/queries";
 import { ServerIcon } from "@reelhand/ui/icons";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -29,7 +33,10 @@ export const ServerOverview = ({
 	const { statuses: infoStatuses } = useServiceQuery(
 		server ? createUnraidInfoQuery(server.id) : null,
 	);
-	const statuses = [...problems.statuses, ...infoStatuses];
+	const panels = useServiceQueries<unknown>(
+		server ? [createMetricsQuery(server.id), createSharesQuery(server.id)] : [],
+	);
+	const statuses = [...problems.statuses, ...infoStatuses, ...panels.statuses];
 	const isServerUnavailable = listUnavailable(infoStatuses).some(
 		(status) => isServerWideFailure(status) || hasErrorKind(status.error, "unsupportedVersion"),
 	);

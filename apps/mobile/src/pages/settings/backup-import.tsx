@@ -1,11 +1,10 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { getServiceUrls } from "@reelhand/models/service";
 import type { PortableSettings } from "@reelhand/models/settings";
-import { getRecordKey, listImportChanges } from "@reelhand/models/settings-merge";
+import { getRecordKey } from "@reelhand/models/settings-merge";
 import { useRuntime } from "@reelhand/state/runtime-context";
 import { checkService } from "@reelhand/state/services/status";
-import { readPortableSettings } from "@reelhand/state/settings/commit";
-import { importSettings } from "@reelhand/state/settings/import";
+import { importSettings, previewImport } from "@reelhand/state/settings/import";
 import { t } from "@reelhand/translations";
 import { joinFacts } from "@reelhand/ui/format-number";
 import { DownloadIcon } from "@reelhand/ui/icons";
@@ -45,7 +44,7 @@ const ImportReview = ({
 }): ReactElement => {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
-	const [changes] = useState(() => listImportChanges(readPortableSettings(runtime), settings));
+	const [changes] = useState(() => previewImport(runtime, settings));
 	const preferenceCount = changes.filter(
 		({ record }) => record.kind === "preference" || record.kind === "defaultPreset",
 	).length;
