@@ -42,6 +42,13 @@ const config: ExpoConfig = {
 	},
 	android: {
 		package: BUNDLE_ID,
+		// Even, because the TV app takes the next number.
+		versionCode: 200_000,
+		blockedPermissions: [
+			"SYSTEM_ALERT_WINDOW",
+			"READ_EXTERNAL_STORAGE",
+			"WRITE_EXTERNAL_STORAGE",
+		].map((name) => `android.permission.${name}`),
 		// Keystore keys do not leave a device, so a system backup would restore services without their secrets.
 		allowBackup: false,
 		adaptiveIcon: {

@@ -21,7 +21,12 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => {
 			buildNumber: phone.ios?.buildNumber,
 			infoPlist: { NSAppTransportSecurity: phone.ios?.infoPlist?.NSAppTransportSecurity },
 		},
-		android: { package: phone.android?.package, allowBackup: false },
+		android: {
+			package: phone.android?.package,
+			allowBackup: false,
+			versionCode: (phone.android?.versionCode ?? 0) + 1,
+			blockedPermissions: phone.android?.blockedPermissions,
+		},
 		plugins: [
 			"expo-router",
 			...(phone.plugins ?? []).filter(([name]) => SHARED_PLUGIN_NAMES.includes(name)),

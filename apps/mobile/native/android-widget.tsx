@@ -28,6 +28,7 @@ const UpcomingWidget = ({
 		<FlexWidget
 			clickAction="OPEN_URI"
 			clickActionData={{ uri: content.url }}
+			accessibilityLabel={`${content.heading} ${content.emptyText}`}
 			style={{
 				width: "match_parent",
 				height: "match_parent",
@@ -61,6 +62,7 @@ const UpcomingWidget = ({
 						key={line.id}
 						clickAction="OPEN_URI"
 						clickActionData={{ uri: line.url }}
+						accessibilityLabel={`${line.title}, ${line.detail}, ${line.dayLabel}`}
 						style={{ flex: 1, width: "match_parent", flexDirection: "row", alignItems: "center" }}
 					>
 						<FlexWidget style={{ flex: 1 }}>

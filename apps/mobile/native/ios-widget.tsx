@@ -17,6 +17,10 @@ type Props = WidgetContent & { palettes: typeof PALETTES };
 // The "widget" directive serializes this function, so it can use only its arguments and SwiftUI views.
 const UpcomingWidget = (props: Props, environment: WidgetEnvironment): ReactElement => {
 	"widget";
+	// WidgetKit's placeholder has no props.
+	if (!props.lines) {
+		return <Spacer />;
+	}
 	const colors = environment.colorScheme === "dark" ? props.palettes.dark : props.palettes.light;
 	const titleModifiers = [
 		font({ size: 13, weight: "medium" }),

@@ -26,6 +26,8 @@ export const startCompanions = (runtime: Runtime, ports: CompanionPorts): void =
 	const schedulePublication = (): void => {
 		publishTimer ??= setTimeout(publishChanges, PUBLISH_DELAY_MS);
 	};
+	// A widget needs a first snapshot even before a service is added.
+	schedulePublication();
 	runtime.queryClient.getQueryCache().subscribe((event) => {
 		if (event.type === "updated" && event.action.type === "success") {
 			schedulePublication();

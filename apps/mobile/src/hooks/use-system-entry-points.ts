@@ -30,7 +30,10 @@ export const useSystemEntryPoints = (): void => {
 		() =>
 			offerShortcuts?.(
 				INTENT_NAMES.map((id) => ({ id, title: t(`companion.intent.${id}`) })),
-				(id) => router.push(`/intent/${id}`),
+				(id) => {
+					closeAllSheets();
+					router.push(`/intent/${id}`);
+				},
 			),
 		[offerShortcuts],
 	);

@@ -1,30 +1,18 @@
-import type { Preferences } from "@reelhand/models/settings";
 import { useOfflineServiceRecovery } from "@reelhand/state/services/status";
-import { useSettings, useSettingsProblem } from "@reelhand/state/settings/store";
+import { useSettingsProblem } from "@reelhand/state/settings/store";
 import { t } from "@reelhand/translations";
 import { Stack } from "expo-router";
-import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useEffect, useLayoutEffect } from "react";
+import { type ReactElement, useEffect } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { UnistylesRuntime, useUnistyles } from "react-native-unistyles";
 import { showToast } from "../actions/feedback";
 import { ScreenBoundary } from "../components/screen/boundary";
 import { SheetHost } from "../components/sheet/sheet-host";
 import { ToastHost } from "../components/toast-host";
 import { useSystemEntryPoints } from "../hooks/use-system-entry-points";
-
-const applyAppearance = (appearance: Preferences["appearance"]): void => {
-	UnistylesRuntime.setAdaptiveThemes(appearance === "system");
-	if (appearance !== "system") {
-		UnistylesRuntime.setTheme(appearance);
-	}
-};
+import { AppTheme } from "./app-theme";
 
 /** Holds the app-wide subscriptions, so that their updates do not render the navigator again. */
-const AppEffects = (): ReactElement => {
-	const { appearance } = useSettings().preferences;
-	const { theme } = useUnistyles();
-	useLayoutEffect(() => applyAppearance(appearance), [appearance]);
+const AppEffects = (): null => {
 	useOfflineServiceRecovery();
 	useSystemEntryPoints();
 	const settingsProblem = useSettingsProblem();
@@ -33,18 +21,20 @@ const AppEffects = (): ReactElement => {
 			showToast("error", t(`settings.problem.${settingsProblem}`));
 		}
 	}, [settingsProblem]);
-	return <StatusBar style={theme.name === "dark" ? "light" : "dark"} />;
+	return null;
 };
 
 export const RootLayout = (): ReactElement => (
 	<KeyboardProvider>
+		<AppTheme>
+			<SheetHost>
+				<Stack
+					screenOptions={{ headerShown: false }}
+					screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+				/>
+			</SheetHost>
+			<ToastHost />
+		</AppTheme>
 		<AppEffects />
-		<SheetHost>
-			<Stack
-				screenOptions={{ headerShown: false }}
-				screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
-			/>
-		</SheetHost>
-		<ToastHost />
 	</KeyboardProvider>
 );

@@ -1,5 +1,6 @@
 import { BlurView } from "expo-blur";
 import type { ReactElement, RefObject } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { FILL_STYLE } from "../theme/layout";
@@ -11,15 +12,20 @@ export const FrostedBackground = ({
 	blurTarget: RefObject<View | null>;
 }): ReactElement => {
 	const { theme } = useUnistyles();
+	// BlurView reads the ref once, on mount, which is too early if the target comes later in the tree.
+	const [hasTarget, setHasTarget] = useState(false);
+	useEffect(() => setHasTarget(true), []);
 	return (
 		<View style={styles.fill}>
-			<BlurView
-				blurTarget={blurTarget}
-				blurMethod="dimezisBlurViewSdk31Plus"
-				intensity={80}
-				tint={theme.name}
-				style={FILL_STYLE}
-			/>
+			{hasTarget && (
+				<BlurView
+					blurTarget={blurTarget}
+					blurMethod="dimezisBlurViewSdk31Plus"
+					intensity={80}
+					tint={theme.name}
+					style={FILL_STYLE}
+				/>
+			)}
 			<View style={[styles.fill, styles.tint]} />
 		</View>
 	);

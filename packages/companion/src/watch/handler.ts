@@ -1,4 +1,5 @@
 import { isDefined } from "@reelhand/models/collections";
+import { waitForDelay } from "@reelhand/models/delay";
 import { parseJson } from "@reelhand/models/json";
 import { filterServices } from "@reelhand/models/service";
 import { convertToServiceError, ServiceError } from "@reelhand/models/service-error";
@@ -32,6 +33,8 @@ const MAX_REQUEST_LENGTH = 4096;
 /** The watch gives up on a late reply, so a slow server's saved data is sent instead. */
 const OVERVIEW_TIMEOUT_MS = 3 * SECOND_MS;
 
+const RESPONSE_TIMEOUT_MS = 20 * SECOND_MS;
+
 const requestSchema: yup.ObjectSchema<WatchRequest> = yup.object({
 	version: yup.number().oneOf([WATCH_PROTOCOL_VERSION]).required(),
 	type: yup.string().oneOf(["overview", "search", "add"]).required(),
@@ -45,7 +48,7 @@ type ResponseBody = Omit<WatchResponse, "version">;
 const handleOverviewRequest = async (runtime: Runtime): Promise<ResponseBody> => {
 	await Promise.race([
 		refreshSnapshotSources(runtime, Date.now()),
-		new Promise((resolve) => setTimeout(resolve, OVERVIEW_TIMEOUT_MS)),
+		waitForDelay(OVERVIEW_TIMEOUT_MS),
 	]);
 	return { overview: buildSnapshot(runtime, Date.now()).watch };
 };
@@ -132,9 +135,10 @@ export const handleWatchRequest = async (
 	runtime: Runtime,
 	requestJson: string,
 ): Promise<string> => {
-	const response: WatchResponse = {
-		version: WATCH_PROTOCOL_VERSION,
-		...(await createResponseBody(runtime, requestJson)),
-	};
+	const timeoutBody = waitForDelay(RESPONSE_TIMEOUT_MS).then(() => ({
+		message: t("companion.watch.stillWorking"),
+	}));
+	const body = await Promise.race([createResponseBody(runtime, requestJson), timeoutBody]);
+	const response: WatchResponse = { version: WATCH_PROTOCOL_VERSION, ...body };
 	return JSON.stringify(response);
 };

@@ -14,8 +14,10 @@ export const SheetHost = ({ children }: PropsWithChildren): ReactElement => {
 	const topmostSheet = sheets.filter((sheet) => !sheet.isClosing).at(-1);
 	return (
 		<>
-			<BlurTargetView ref={blurTarget} aria-hidden={topmostSheet !== undefined} style={FILL_STYLE}>
-				{children}
+			<BlurTargetView ref={blurTarget} style={FILL_STYLE}>
+				<View collapsable={false} aria-hidden={topmostSheet !== undefined} style={FILL_STYLE}>
+					{children}
+				</View>
 			</BlurTargetView>
 			{sheets.map((sheet) => (
 				<ErrorBoundary key={sheet.id} fallback={null} onError={() => removeSheet(sheet.id)}>
