@@ -61,7 +61,7 @@ test.describe("a movie on two servers", () => {
 					rootFolderPath: "/data/family-movies",
 					moveFiles: false,
 					tags: [3],
-					applyTags: "replace",
+					applyTags: "add",
 				},
 			]);
 	});

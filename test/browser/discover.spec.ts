@@ -5,6 +5,7 @@ import { test } from "./fixtures";
 import { expectText, getButton, getGroup, getLink, pressButton } from "./helpers";
 
 test("Discover shows every row and opens one in full", async ({ page }) => {
+	await page.setViewportSize({ width: 390, height: 2200 });
 	await page.goto("/discover");
 	await expect(page.getByRole("heading")).toHaveText([
 		"Discover",
@@ -30,7 +31,7 @@ test("library matches appear before the lookup answers", async ({ page, stack })
 	holdRequests(stack.radarr, ({ url }) => url.pathname.endsWith("/lookup"));
 	await page.goto("/discover");
 	await page.getByRole("searchbox").fill("cafe zero");
-	await expect(getLink(getGroup(page, "Movies"), "Café Zéro")).toBeVisible();
+	await expect(getLink(page, /Café Zéro.*Movie/)).toBeVisible();
 });
 
 test("a late answer does not replace a newer one", async ({ page, stack }) => {

@@ -176,7 +176,7 @@ test.describe("the queue", () => {
 	});
 
 	test("imports a stuck download with a corrected match", async ({ page, stack }) => {
-		await pressButton(page, /^Velvet Static.*Stuck.*Unable to determine/);
+		await pressButton(page, /^Velvet Static.*Stuck.*may be only a sample/);
 		await pressButton(page, "Import by hand");
 		await pressButton(page, "Change match");
 		await page.getByRole("searchbox").fill("ironwood");
@@ -193,7 +193,7 @@ test.describe("the queue", () => {
 		await pressButton(page, "Blocklist and search again");
 		await pressButton(
 			page.getByRole("dialog", { name: "Blocklist this release?" }),
-			"Blocklist and search again",
+			"Delete data and blocklist",
 		);
 		await expect(getButton(page, /^Velvet Static/)).toHaveText(/Downloading/);
 	});

@@ -14,6 +14,7 @@ test.describe("the Library tab", () => {
 	const selectTwoMovies = async (page: Page) => {
 		await pressButton(page, "Select");
 		await page.getByRole("checkbox", { name: "The Amber Room Job" }).click();
+		await page.getByRole("searchbox").fill("ivory");
 		await page.getByRole("checkbox", { name: "Ash and Ivory" }).click();
 		await pressButton(page, "Actions");
 	};
@@ -92,6 +93,7 @@ test.describe("the Library tab", () => {
 		await selectTwoMovies(page);
 		await pressButton(page, "Delete");
 		await pressButton(page.getByRole("dialog", { name: "Delete 2 movies?" }), "Delete");
+		await pressButton(page, "Clear search");
 		await expectText(page, "34 movies");
 		await expect
 			.poll(() => listWriteBodies(stack.radarr))

@@ -57,8 +57,11 @@ const findInvalidNumbers = (value: unknown): unknown[] => {
 
 describe.each(CLIENT_CALLS)("$serviceName $name", ({ serviceName, run }) => {
 	it("ends every faulty response in a typed error or valid data, and sends no write twice", async () => {
+		let stack = await startTestStack();
 		for (const applyFault of FAULTS) {
-			const stack = await startTestStack();
+			if (listWrites(stack[serviceName]).length > 0) {
+				stack = await startTestStack();
+			}
 			const proxy = await startStubServer(async (context) => {
 				const { pathname, search } = new URL(context.req.url);
 				const body = (await context.req.text()) || undefined;

@@ -24,21 +24,19 @@ describe("imports", () => {
 		"of %s run one way",
 		(directory, allowedPackages: string[]) => {
 			const workspace = directory.replace("/src", "");
-			const violations = listSourceFiles(
-				`${directory}/*.ts`,
-				`${directory}/*.tsx`,
-				":!*.spec.ts",
-			).flatMap((path) =>
-				typescript
-					.preProcessFile(readSourceFile(path))
-					.importedFiles.filter(({ fileName }) =>
-						fileName.startsWith(".")
-							? !posix.join(posix.dirname(path), fileName).startsWith(workspace)
-							: fileName.startsWith("@reelhand/") &&
-								!allowedPackages.includes(fileName.split("/")[1]),
-					)
-					.map(({ fileName }) => `${path} imports ${fileName}`),
-			);
+			const violations = listSourceFiles(`${directory}/*.ts`, `${directory}/*.tsx`)
+				.filter((path) => !path.endsWith(".spec.ts"))
+				.flatMap((path) =>
+					typescript
+						.preProcessFile(readSourceFile(path))
+						.importedFiles.filter(({ fileName }) =>
+							fileName.startsWith(".")
+								? !posix.join(posix.dirname(path), fileName).startsWith(workspace)
+								: fileName.startsWith("@reelhand/") &&
+									!allowedPackages.includes(fileName.split("/")[1]),
+						)
+						.map(({ fileName }) => `${path} imports ${fileName}`),
+				);
 			expect(violations).toEqual([]);
 		},
 	);

@@ -3,6 +3,7 @@ import type { AddOptions } from "@reelhand/models/add-options";
 import { runCommand } from "@reelhand/state/command";
 import { createRuntime } from "@reelhand/state/create-runtime";
 import { createSearchQuery } from "@reelhand/state/discover/search";
+import { createManagerQueueQuery } from "@reelhand/state/downloads/queries";
 import {
 	createAddCommand,
 	createDeleteCommands,
@@ -12,9 +13,10 @@ import { createLibraryQuery } from "@reelhand/state/library/queries";
 import { fetchServiceQuery, getQueryState } from "@reelhand/state/query/cache-access";
 import { findServiceHealth, storedHealth } from "@reelhand/state/services/health";
 import { readStoredValue } from "@reelhand/state/storage/stored-value";
-import { createCopyQuery } from "@reelhand/state/titles/queries";
+import { createCopyQuery, createReleasesQuery } from "@reelhand/state/titles/queries";
 import { describe, expect, it } from "vitest";
 import { dropConnection } from "../../dev/servers/fake-server";
+import { importFakeDownload } from "../../dev/servers/manager/downloads";
 import { createLibraryResource } from "../../dev/servers/manager/title-resources";
 import { requireItem } from "../../dev/servers/random";
 import type { FakeStack } from "../../dev/servers/stack";
@@ -91,6 +93,25 @@ describe("reading a library", () => {
 		await expect(refetchQuery(runtime, query)).rejects.toMatchObject({ kind: "interrupted" });
 		expect(getItems(createRuntime(ports))).toEqual(items);
 		expect(getStatus()).toBe("online");
+	});
+
+	it("stays online if a proxy gives up on a slow call", async () => {
+		const { runtime, radarr, query, getStatus } = await startWithLibrary();
+		radarr.faults.intercept = () => new Response("<html>Gateway Time-out</html>", { status: 504 });
+		await expect(
+			refetchQuery(runtime, createReleasesQuery(query.serviceId, { type: "title", remoteId: 1 })),
+		).rejects.toMatchObject({ kind: "longTimeout" });
+		expect(getStatus()).toBe("online");
+	});
+
+	it("shows a title's file once its download has left the queue", async () => {
+		const { runtime, radarr, query, getItems } = await startWithLibrary();
+		await refetchQuery(runtime, createManagerQueueQuery(query.serviceId));
+		importFakeDownload(radarr.state, radarr.state.downloads[0]);
+		await refetchQuery(runtime, createManagerQueueQuery(query.serviceId));
+		await expect
+			.poll(() => getItems().find(({ name }) => name === "Low Tide Motel")?.fileCount)
+			.toBe(1);
 	});
 
 	it("stays online if only the metadata service fails", async () => {
@@ -212,6 +233,14 @@ describe("changing a library", () => {
 		};
 		await refetchQuery(runtime, query);
 		expect(getItems()).toEqual(items.slice(1));
+	});
+
+	it("removes the saved Details of every title in a bulk delete", async () => {
+		const { runtime, ports, items } = await startWithLibrary();
+		const copyQuery = createCopyQuery(items[1].serviceId, items[1]);
+		await fetchServiceQuery(runtime, copyQuery);
+		await runCommand(runtime, createDeleteCommands(items.slice(0, 3), false)[0]);
+		expect(getQueryState(createRuntime(ports), copyQuery).data).toBeNull();
 	});
 
 	it("keeps two servers' movies with id 1 apart", async () => {

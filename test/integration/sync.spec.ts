@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { fetchTransport } from "@reelhand/api/http/transport";
 import { downloadSyncBlob, uploadSyncBlob } from "@reelhand/api/sync";
 import { EMPTY_SECRETS, type Service } from "@reelhand/models/service";
@@ -22,6 +23,7 @@ import { generateSyncCode } from "@reelhand/vault/sync-code";
 import fc from "fast-check";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createFakeServiceDraft, FAKE_API_KEYS } from "../../dev/logins";
+import { connectFakeService } from "../../dev/seed";
 import { requireItem } from "../../dev/servers/random";
 import { type DevSyncServer, startDevSyncServer } from "../../dev/servers/sync";
 import { PROPERTY_TEST_OPTIONS } from "../support/environment";
@@ -30,7 +32,11 @@ import { createTestDevice } from "../support/test-device";
 import { closeAfterTest } from "../support/test-servers";
 
 const addNamedService = (runtime: Runtime, name: string, id?: string) =>
-	saveService(runtime, { ...createFakeServiceDraft("radarr", "http://tower.invalid"), name }, id);
+	saveService(
+		runtime,
+		{ ...createFakeServiceDraft("radarr", `http://tower.invalid/${id ?? randomUUID()}`), name },
+		id,
+	);
 
 const getServiceNames = (runtime: Runtime) =>
 	getSettings(runtime)
@@ -113,6 +119,29 @@ describe("sync", () => {
 		importSettings(runtimes[1], backup);
 		await synchronizeAll();
 		expect(runtimes.map(getServiceNames)).toEqual([["Shared"], ["Shared"]]);
+	});
+
+	it("lets a deletion made after an import stand", async () => {
+		const { runtimes, sharedService, synchronizeAll } = await startSyncGroup(2);
+		importSettings(runtimes[0], readPortableSettings(runtimes[0]));
+		await synchronizeSettings(runtimes[0]);
+		deleteService(runtimes[1], sharedService.id);
+		await synchronizeAll();
+		expect(runtimes.map(getServiceNames)).toEqual([[], []]);
+	});
+
+	it("merges a server that both devices had entered into one service, with its key and presets", async () => {
+		const { membership, sharedService } = await startSyncGroup(1);
+		const { runtime } = createTestDevice();
+		connectFakeService(runtime, "radarr", sharedService.baseUrl, true);
+		await joinSyncGroup(runtime, membership);
+		expect(getSettings(runtime)).toMatchObject({
+			services: [{ id: sharedService.id }],
+			presets: [{ serviceId: sharedService.id }],
+		});
+		expect(Object.values(readPortableSettings(runtime).secrets)).toMatchObject([
+			{ apiKey: FAKE_API_KEYS.radarr },
+		]);
 	});
 
 	it("keeps local settings if the server returns an older blob", async () => {
@@ -219,6 +248,13 @@ describe("sync", () => {
 });
 
 describe("importing a backup", () => {
+	it("keeps the working key of a service whose key the backup lacks", () => {
+		const { runtime } = createTestDevice();
+		addNamedService(runtime, "Radarr");
+		const [imported] = importSettings(runtime, { ...readPortableSettings(runtime), secrets: {} });
+		expect(readServiceSecrets(runtime, imported)?.apiKey).toBe(FAKE_API_KEYS.radarr);
+	});
+
 	it("never pairs an imported address with a secret stored on the device", () => {
 		const { runtime } = createTestDevice();
 		const service = addNamedService(runtime, "Radarr");

@@ -120,6 +120,8 @@ describe("problems", () => {
 		["diskHot", ({ unraid }) => Object.assign(unraid.state.disks[0], { temp: 52 })],
 		["diskErrors", ({ unraid }) => Object.assign(unraid.state.disks[0], { numErrors: 3 })],
 		["unlistedDisksMissing", ({ unraid }) => Object.assign(unraid.state, { missingDiskCount: 1 })],
+		["unlistedDisksMissing", ({ unraid }) => Object.assign(unraid.state, { disabledDiskCount: 2 })],
+		["parityErrors", ({ unraid }) => Object.assign(unraid.state, { parityErrorCount: 5 })],
 		["arrayNotStarted", ({ unraid }) => Object.assign(unraid.state, { arrayState: "STOPPED" })],
 		[
 			"containerStopped",

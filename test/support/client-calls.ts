@@ -100,7 +100,8 @@ const createManagerCalls = (name: "radarr" | "sonarr") =>
 			editTitles(connection, [1, 2], {
 				monitored: false,
 				qualityProfileId: 1,
-				tagIds: [1],
+				addedTagIds: [1],
+				removedTagIds: [2],
 				rootFolderPath: stack[name].state.rootFolderPaths[1],
 				moveFiles: true,
 			}),

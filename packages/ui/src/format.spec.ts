@@ -1,8 +1,8 @@
 import { GIBIBYTE, MEBIBYTE } from "@reelhand/models/units";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { formatEpisodeRange } from "./describe-title";
 import { formatDiskSize, formatFileSize } from "./format-number";
-import { formatDuration } from "./format-time";
+import { formatDuration, formatLongDay } from "./format-time";
 
 describe("formatting", () => {
 	it.each([
@@ -22,6 +22,14 @@ describe("formatting", () => {
 		[3 * GIBIBYTE, "3 GB"],
 	])("words a file of %i bytes as %s", (bytes, expectedText) => {
 		expect(formatFileSize(bytes)).toBe(expectedText);
+	});
+
+	it("keeps a calendar day when the device changes time zone", () => {
+		onTestFinished(() => void vi.unstubAllEnvs());
+		vi.stubEnv("TZ", "America/Los_Angeles");
+		const expectedText = formatLongDay("2024-11-12");
+		vi.stubEnv("TZ", "America/New_York");
+		expect(formatLongDay("2024-11-12")).toBe(expectedText);
 	});
 
 	it("words a disk in decimal units", () => {

@@ -2,7 +2,7 @@ import { BlurTargetView } from "expo-blur";
 import { useAtomValue } from "jotai";
 import { type PropsWithChildren, type ReactElement, useRef } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import type { View } from "react-native";
+import { View } from "react-native";
 import { FILL_STYLE } from "../../theme/layout";
 import { SheetView } from "./sheet-view";
 import { removeSheet, sheetsAtom } from "./store";
