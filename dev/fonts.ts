@@ -11,8 +11,11 @@ export const loadBrowserFonts = (): void => {
 		500: Rubik_500Medium,
 		600: Rubik_600SemiBold,
 	})) {
-		document.fonts.add(
-			new FontFace(FONT_FAMILY, `url(${Asset.fromModule(font).uri})`, { weight, display: "swap" }),
-		);
+		const fontFace = new FontFace(FONT_FAMILY, `url(${Asset.fromModule(font).uri})`, {
+			weight,
+			display: "swap",
+		});
+		document.fonts.add(fontFace);
+		void fontFace.load();
 	}
 };

@@ -5,31 +5,33 @@ export type Palette = Record<
 	string
 >;
 
-// Every text colour keeps a 4.5:1 contrast on the background, also under the artwork backdrop.
 export const PALETTES = {
 	light: {
 		background: "#f4f1ed",
 		text: "#201c1a",
-		neutral: "#4f4844",
+		neutral: "#463f3b",
 		surface: "rgba(32, 28, 26, 0.07)",
 		divider: "rgba(32, 28, 26, 0.13)",
 		frost: "rgba(244, 241, 237, 0.66)",
-		success: "#14593a",
-		warning: "#6e4500",
-		danger: "#9c2018",
+		success: "#0f4f32",
+		warning: "#603b00",
+		danger: "#891a13",
 	},
 	dark: {
 		background: "#1c1918",
 		text: "#f6f2ee",
-		neutral: "#cbc3bd",
+		neutral: "#d6cfc9",
 		surface: "rgba(246, 242, 238, 0.09)",
 		divider: "rgba(246, 242, 238, 0.13)",
 		frost: "rgba(28, 25, 24, 0.62)",
-		success: "#86dba6",
-		warning: "#f4c563",
-		danger: "#ffa79c",
+		success: "#94e3b2",
+		warning: "#f6cb72",
+		danger: "#ffc0b8",
 	},
 } as const satisfies Record<string, Palette>;
+
+/** The most that artwork can tint a page while an all-white or all-black poster leaves text readable. */
+export const BACKDROP_OPACITY = 0.2;
 
 /** Colours for content drawn on a poster, which does not follow the theme. */
 export const POSTER_COLORS = {

@@ -110,6 +110,7 @@ const styles = StyleSheet.create((theme) => ({
 	row: {
 		flexDirection: "row",
 		alignItems: "center",
+		gap: theme.getSpacing(0.75),
 		borderBottomWidth: StyleSheet.hairlineWidth,
 		borderBottomColor: theme.colors.divider,
 	},

@@ -16,6 +16,7 @@ import { Text } from "../primitives/text";
 import { Touchable } from "../primitives/touchable";
 import { FILL_STYLE, READABLE_WIDTH, TAB_BAR_HEIGHT } from "../theme/layout";
 import { storedLastTab } from "./last-tab";
+import { prefetchTab } from "./prefetch-tab";
 
 const TabBarButton = ({
 	tabName,
@@ -31,7 +32,13 @@ const TabBarButton = ({
 		}
 	}, [runtime, isFocused, tabName]);
 	return (
-		<Touchable role="tab" aria-selected={isFocused} onPress={onPress} style={styles.button}>
+		<Touchable
+			role="tab"
+			aria-selected={isFocused}
+			onPressIn={() => prefetchTab(runtime, tabName)}
+			onPress={onPress}
+			style={styles.button}
+		>
 			<Icon icon={TAB_ICONS[tabName]} size={24} color={color} isFilled={isFocused} />
 			<Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
 				{t(`common.tab.${tabName}`)}

@@ -1,6 +1,6 @@
 import type { TitleSummary } from "@reelhand/models/title";
 import { usePosterUri } from "@reelhand/state/posters";
-import { getPlaceholderColor, POSTER_ASPECT_RATIO } from "@reelhand/ui/tokens";
+import { BACKDROP_OPACITY, getPlaceholderColor, POSTER_ASPECT_RATIO } from "@reelhand/ui/tokens";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
 		borderRadius: scaleSize(6),
 	},
 	name: { padding: scaleSize(8), textAlign: "center" },
-	backdrop: { opacity: 0.25 },
+	backdrop: { opacity: BACKDROP_OPACITY },
 });

@@ -33,7 +33,7 @@ export const readCompositeQuery = <Result>(
 	composite: CompositeQuery<Result>,
 ): Result => composite.select((query) => getQueryState(runtime, query).data);
 
-/** Returns when the oldest data of `queries` was fetched, or null if none has any. */
+/** Returns when the oldest data of `queries` was fetched, or null if none has data. */
 export const getOldestFetchTime = (
 	runtime: Runtime,
 	queries: ServiceQuery<unknown>[],

@@ -38,7 +38,7 @@ const presetFormSchema = yup.object({ name: nameField });
 const PresetForm = ({
 	service,
 	preset,
-	initialOptions = preset?.options,
+	initialOptions,
 	onSaved,
 	close,
 }: Props & { close: () => void }): ReactElement => {
@@ -53,7 +53,8 @@ const PresetForm = ({
 		data: [available],
 		statuses: [status],
 	} = useEditorOptions([service.id]);
-	const [changes, setChanges] = useState<Partial<AddOptions>>(initialOptions ?? {});
+	const knownOptions = initialOptions ?? preset?.options;
+	const [changes, setChanges] = useState<Partial<AddOptions>>(knownOptions ?? {});
 	// A new preset starts as the default if the server has none.
 	const [isDefault, setIsDefault] = useState(defaultPresets[service.id]?.id === preset?.id);
 	const options = { ...createInitialOptions(preferences.addDefaults, available), ...changes };
@@ -113,7 +114,7 @@ const PresetForm = ({
 				<Button
 					isFlexible
 					label={t("common.save")}
-					isDisabled={available ? !areOptionsAvailable(options, available) : !initialOptions}
+					isDisabled={available ? !areOptionsAvailable(options, available) : !knownOptions}
 					onPress={submitPreset}
 				/>
 			</HStack>

@@ -1,6 +1,6 @@
 import type { TitleSummary } from "@reelhand/models/title";
 import { usePosterUri } from "@reelhand/state/posters";
-import { getPlaceholderColor } from "@reelhand/ui/tokens";
+import { BACKDROP_OPACITY, getPlaceholderColor } from "@reelhand/ui/tokens";
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
@@ -36,7 +36,7 @@ export const ArtworkBackdrop = ({ title }: { title: TitleSummary }): ReactElemen
 	);
 };
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
 	root: {
 		position: "absolute",
 		top: 0,
@@ -50,6 +50,6 @@ const styles = StyleSheet.create((theme) => ({
 		position: "absolute",
 		inset: 0,
 		backgroundColor,
-		opacity: theme.name === "dark" ? 0.3 : 0.24,
+		opacity: BACKDROP_OPACITY,
 	}),
-}));
+});

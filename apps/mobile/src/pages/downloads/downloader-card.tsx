@@ -46,7 +46,7 @@ export const DownloaderCard = ({
 					<VStack gap={0} isFlexible>
 						<Caption numberOfLines={1}>{service.name}</Caption>
 						<SkeletonText variant="heading" numberOfLines={1}>
-							{error ? t("downloads.speedUnknown") : queue && describeQueueActivity(queue)}
+							{error ? t("values.serviceStatus.offline") : queue && describeQueueActivity(queue)}
 						</SkeletonText>
 					</VStack>
 					<Button size="small" {...pauseAction} isDisabled={!queue} />
