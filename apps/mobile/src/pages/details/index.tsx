@@ -4,8 +4,7 @@ import { useTitleDetails } from "@reelhand/state/titles/details";
 import { PlayIcon } from "@reelhand/ui/icons";
 import { useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
-import type { ReactElement } from "react";
-import { useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -40,6 +39,8 @@ const TitleDetailsPage = ({ kind, externalId }: TitleRef): ReactElement => {
 	// The tile's own title comes first, because its poster has already loaded.
 	const summary = preview ?? title ?? holdings[0]?.item;
 	const [isTitleHidden, setIsTitleHidden] = useState(false);
+	// The last sections start below the fold, so the first frame does not wait for them.
+	const isFirstRender = useDeferredValue(false, true);
 	const isLoading = isAnyLoading(statuses);
 	const isInLibrary = holdings.length > 0;
 
@@ -102,8 +103,8 @@ const TitleDetailsPage = ({ kind, externalId }: TitleRef): ReactElement => {
 						variant="secondary"
 					/>
 				)}
-				{title && <AboutSection title={title} />}
-				<TitleHistorySection items={holdings.map(({ item }) => item)} />
+				{!isFirstRender && title && <AboutSection title={title} />}
+				{!isFirstRender && <TitleHistorySection items={holdings.map(({ item }) => item)} />}
 			</ScrollBody>
 		</Screen>
 	);
