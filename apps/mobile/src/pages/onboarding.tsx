@@ -7,9 +7,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { createAddServiceAction } from "../actions/navigation";
 import { Button } from "../components/button";
 import { FeatureLine } from "../components/feature-line";
-import { Logo } from "../components/logo";
+import { LogoHeading } from "../components/logo-heading";
 import { VStack } from "../primitives/stack";
-import { Text } from "../primitives/text";
 
 const startWithService = (): void => {
 	router.replace("/discover");
@@ -22,13 +21,7 @@ export const OnboardingPage = (): ReactElement => {
 		<ScrollView style={styles.root} contentContainerStyle={styles.scrollContent}>
 			<View style={styles.content}>
 				<VStack gap={2}>
-					<Logo />
-					<Text role="heading" variant="display" isCentered>
-						{t("common.appName")}
-					</Text>
-					<Text color="neutral" isCentered>
-						{t("services.onboarding.tagline")}
-					</Text>
+					<LogoHeading title={t("common.appName")} subtitle={t("services.onboarding.tagline")} />
 				</VStack>
 				<VStack gap={2.5}>
 					<FeatureLine

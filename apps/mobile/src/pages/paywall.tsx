@@ -15,11 +15,11 @@ import { BUILD_CONFIG } from "../build-config";
 import { Banner } from "../components/banner";
 import { Button } from "../components/button";
 import { FeatureLine } from "../components/feature-line";
-import { Logo } from "../components/logo";
+import { LogoHeading } from "../components/logo-heading";
 import { Screen } from "../components/screen";
 import { ScrollBody } from "../components/screen/scroll-body";
 import { VStack } from "../primitives/stack";
-import { Caption, Text } from "../primitives/text";
+import { Caption } from "../primitives/text";
 
 const LOCKED_FEATURES = [
 	{ name: "library", icon: LibraryIcon },
@@ -84,13 +84,7 @@ export const PaywallPage = (): ReactElement => {
 			<ScrollBody>
 				<VStack gap={4}>
 					<VStack gap={1.5}>
-						<Logo />
-						<Text role="heading" variant="display" isCentered>
-							{t("unlock.title")}
-						</Text>
-						<Text color="neutral" isCentered>
-							{t("unlock.intro")}
-						</Text>
+						<LogoHeading title={t("unlock.title")} subtitle={t("unlock.intro")} />
 					</VStack>
 					<VStack gap={2}>
 						{LOCKED_FEATURES.map(({ name, icon }) => (
